@@ -1,0 +1,41 @@
+module.exports = {
+  root: true,
+  extends: '@react-native',
+  ignorePatterns: ['dist/', 'build/', 'engine/generated/', 'test-results/'],
+  rules: {
+    'no-console': 'error',
+    'no-void': 'off',
+  },
+  overrides: [
+    {
+      files: ['*.ts', '*.tsx'],
+      rules: { '@typescript-eslint/no-explicit-any': 'error' },
+    },
+    {
+      files: ['src/**/*.tsx'],
+      excludedFiles: ['src/components/AppText.tsx'],
+      rules: {
+        'react-native/no-color-literals': 'error',
+        'no-restricted-imports': [
+          'error',
+          {
+            name: 'react-native',
+            importNames: ['Text'],
+            message: 'Use AppText, which applies the text scale.',
+          },
+        ],
+      },
+    },
+    {
+      files: ['engine/**', 'scripts/**', 'tests/**'],
+      rules: { 'no-bitwise': 'off' },
+    },
+    {
+      files: ['scripts/**', 'server/**', 'tests/**'],
+      env: { node: true, es2022: true },
+      rules: { 'no-console': 'off' },
+    },
+    { files: ['tests/**'], env: { jest: true } },
+    { files: ['tests/browser/**'], env: { browser: true } },
+  ],
+};

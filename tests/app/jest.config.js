@@ -1,0 +1,9 @@
+module.exports = {
+  displayName: 'app',
+  rootDir: '../..',
+  preset: '@react-native/jest-preset',
+  testMatch: ['<rootDir>/tests/app/**/*.test.js'],
+  transformIgnorePatterns: [
+    'node_modules/(?!(@?react-native|@react-navigation|@reduxjs|immer|react-redux|toastify))',
+  ],
+};
