@@ -1,0 +1,27 @@
+#pragma once
+
+#include <memory>
+
+#include "detect/scanner.h"
+#include "photo/photo.h"
+#include "sharpen/renderer.h"
+
+namespace likeness {
+
+// All that a binding sees of the core: what stands behind one photo handle. Not thread-safe.
+struct OpenPhoto {
+  // Null when memory ran out.
+  static std::unique_ptr<OpenPhoto> adopt(Pixels decoded, int orientation, Request colour) {
+    std::optional<Photo> prepared = preparePhoto(std::move(decoded), orientation, colour);
+    return prepared ? std::make_unique<OpenPhoto>(std::move(*prepared)) : nullptr;
+  }
+
+  explicit OpenPhoto(Photo prepared) : photo(std::move(prepared)) {}
+  OpenPhoto(const OpenPhoto&) = delete;
+
+  const Photo photo;
+  Scanner scanner{photo};
+  Renderer renderer{photo};
+};
+
+}  // namespace likeness

@@ -1,0 +1,63 @@
+// The WebAssembly binding. src/hosts/wasmCore.ts is its only caller.
+
+#include "core/open_photo.h"
+
+#define EXPORT(name) extern "C" __attribute__((export_name(#name)))
+
+using namespace likeness;
+
+namespace {
+
+std::vector<double> lastAnswer;
+std::span<const uint8_t> lastBand;
+
+int keep(Answer answer) {
+  if (!answer) return -1;
+  lastAnswer = std::move(*answer);
+  return static_cast<int>(lastAnswer.size());
+}
+
+}  // namespace
+
+EXPORT(allocate) void* allocate(size_t bytes) { return std::malloc(bytes); }
+
+EXPORT(deallocate) void deallocate(void* memory) { std::free(memory); }
+
+// Takes over `bytes`, also when it fails.
+EXPORT(adopt)
+OpenPhoto* adopt(uint8_t* bytes, int width, int height, int channels, int orientation,
+                 const double* colour, size_t count) {
+  Pixels decoded{width, height, channels, {bytes, static_cast<size_t>(width) * height * channels}};
+  return OpenPhoto::adopt(std::move(decoded), orientation, {colour, count}).release();
+}
+
+EXPORT(release) void release(OpenPhoto* open) { delete open; }
+
+EXPORT(describe) int describe(OpenPhoto* open) { return keep(describePhoto(open->photo)); }
+
+EXPORT(scan) int scan(OpenPhoto* open, const double* request, size_t count) {
+  return keep(open->scanner.scan({request, count}));
+}
+
+EXPORT(measure) int measure(OpenPhoto* open, const double* request, size_t count) {
+  return keep(open->scanner.measure({request, count}));
+}
+
+EXPORT(answer) const double* answer() { return lastAnswer.data(); }
+
+EXPORT(beginRows) PngRows* beginRows(OpenPhoto* open, const double* request, size_t count) {
+  return open->renderer.render({request, count}).release();
+}
+
+EXPORT(nextBand) int nextBand(PngRows* rows) {
+  const auto next = rows->next();
+  if (!next) return -1;
+  lastBand = *next;
+  return static_cast<int>(lastBand.size());
+}
+
+EXPORT(band) const uint8_t* band() { return lastBand.data(); }
+
+EXPORT(rowsProgress) double rowsProgress(PngRows* rows) { return rows->progress(); }
+
+EXPORT(endRows) void endRows(PngRows* rows) { delete rows; }

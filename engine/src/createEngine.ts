@@ -1,0 +1,62 @@
+import { searchPhoto } from './detect/search';
+import type { EngineHost, PngRequest } from './host';
+import { loadPhoto, type LoadedPhoto } from './open/loadPhoto';
+import { fromHostFailure } from './photoError';
+import { pngRequests } from './sharpen/pngRequests';
+import type { Engine, OnProgress, Photo, PngFile } from './types';
+
+const rethrow = (error: unknown) => Promise.reject(fromHostFailure(error));
+
+export function createEngine(host: EngineHost): Engine {
+  const shared = new Map<string, { loading: Promise<LoadedPhoto>; holders: number }>();
+
+  async function hold(uri: string) {
+    const entry = shared.get(uri) ?? { loading: loadPhoto(host, uri), holders: 0 };
+    shared.set(uri, entry);
+    entry.holders += 1;
+    const loaded = await entry.loading.catch(error => {
+      shared.delete(uri);
+      return rethrow(error);
+    });
+    let isHeld = true;
+    const release = () => {
+      if (isHeld && --entry.holders === 0) {
+        shared.delete(uri);
+        void host.release(loaded.handle);
+      }
+      isHeld = false;
+    };
+    return { loaded, release };
+  }
+
+  async function open(uri: string): Promise<Photo> {
+    const { loaded, release } = await hold(uri);
+    const { handle, width, height, isMonochrome, fingerprint, notices } = loaded;
+    const requests = pngRequests(loaded);
+    const write = async (request: PngRequest, onProgress?: OnProgress): Promise<PngFile> => {
+      const file = await host.writePng(handle, request, onProgress).catch(rethrow);
+      return { uri: file, release: () => void host.removeFile(file) };
+    };
+    return {
+      uri,
+      width,
+      height,
+      isMonochrome,
+      fingerprint,
+      notices,
+      preview: async (faces, view) => write(requests.preview(faces, view)),
+      render: async (faces, onProgress) => write(requests.save(faces), onProgress),
+      release,
+    };
+  }
+
+  return {
+    open,
+    detector: {
+      async detect(imageUri, options = {}) {
+        const { loaded, release } = await hold(imageUri);
+        return searchPhoto(host, loaded, options).catch(rethrow).finally(release);
+      },
+    },
+  };
+}

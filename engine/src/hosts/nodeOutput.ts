@@ -1,0 +1,7 @@
+import type { HostOutput } from '../host';
+import type { WasmCore } from './wasmCore';
+
+export function nodeOutput(_core: WasmCore, _folder: string): HostOutput {
+  const unbuilt = () => Promise.reject(new Error('PNG output is not built yet'));
+  return { writePng: unbuilt, removeFile: unbuilt };
+}

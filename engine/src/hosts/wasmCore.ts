@@ -1,0 +1,140 @@
+import type { Handle } from '../host';
+import { hostFailure } from '../photoError';
+import type { OnProgress, Size } from '../types';
+
+type Pointer = number;
+
+/** What cpp/wasm/exports.cpp exports. */
+interface Exports {
+  memory: WebAssembly.Memory;
+  _initialize(): void;
+  allocate(bytes: number): Pointer;
+  deallocate(memory: Pointer): void;
+  adopt(
+    bytes: Pointer,
+    width: number,
+    height: number,
+    channels: number,
+    orientation: number,
+    colour: Pointer,
+    count: number,
+  ): Pointer;
+  release(photo: Pointer): void;
+  describe(photo: Pointer): number;
+  scan(photo: Pointer, request: Pointer, count: number): number;
+  measure(photo: Pointer, request: Pointer, count: number): number;
+  answer(): Pointer;
+  beginRows(photo: Pointer, request: Pointer, count: number): Pointer;
+  nextBand(rows: Pointer): number;
+  band(): Pointer;
+  rowsProgress(rows: Pointer): number;
+  endRows(rows: Pointer): void;
+}
+
+export interface DecodedPixels extends Size {
+  channels: number;
+  bytes: Uint8Array;
+  /** The EXIF turn that the decoder has not made. */
+  orientation: number;
+}
+
+export type WasmCore = Awaited<ReturnType<typeof loadWasmCore>>;
+
+// The C++ library links its file calls, though the core never makes one.
+const noFiles = { fd_close: () => 0, fd_seek: () => 0, fd_write: () => 0 };
+
+/** The core's side of `EngineHost`, shared by the browser and Node. */
+export async function loadWasmCore(binary: BufferSource) {
+  const { instance } = await WebAssembly.instantiate(binary, { wasi_snapshot_preview1: noFiles });
+  const core = instance.exports as unknown as Exports;
+  core._initialize();
+  const photos = new Map<Handle, { pointer: Pointer; holders: number }>();
+  let lastHandle = 0;
+
+  // Pointers past 2 GB arrive as negative numbers.
+  const view = (at: Pointer, length: number) =>
+    new Uint8Array(core.memory.buffer, at >>> 0, length);
+
+  function succeeded(result: number, failure: number) {
+    if (result === failure) {
+      throw hostFailure('out-of-memory');
+    }
+    return result;
+  }
+
+  function copyIn(bytes: Uint8Array) {
+    const memory = succeeded(core.allocate(bytes.length), 0);
+    view(memory, bytes.length).set(bytes);
+    return memory;
+  }
+
+  function withRequest(request: ArrayBuffer, call: (at: Pointer, count: number) => number) {
+    const memory = copyIn(new Uint8Array(request));
+    try {
+      return call(memory, request.byteLength / Float64Array.BYTES_PER_ELEMENT);
+    } finally {
+      core.deallocate(memory);
+    }
+  }
+
+  function answerOf(count: number) {
+    const length = succeeded(count, -1) * Float64Array.BYTES_PER_ELEMENT;
+    return view(core.answer(), length).slice().buffer;
+  }
+
+  function find(handle: Handle) {
+    const photo = photos.get(handle);
+    if (!photo) {
+      throw hostFailure('cancelled');
+    }
+    return photo;
+  }
+
+  function letGo(photo: ReturnType<typeof find>) {
+    if (--photo.holders === 0) {
+      core.release(photo.pointer);
+    }
+  }
+
+  const ask = (call: Exports['scan']) => async (handle: Handle, request: ArrayBuffer) =>
+    answerOf(withRequest(request, (at, count) => call(find(handle).pointer, at, count)));
+
+  return {
+    adopt({ bytes, width, height, channels, orientation }: DecodedPixels, colour: ArrayBuffer) {
+      const pointer = withRequest(colour, (at, count) =>
+        core.adopt(copyIn(bytes), width, height, channels, orientation, at, count),
+      );
+      photos.set(++lastHandle, { pointer: succeeded(pointer, 0), holders: 1 });
+      return lastHandle;
+    },
+
+    /** Each band is a view of the core's memory, valid until the next call into the core. */
+    *bands(handle: Handle, drawing: ArrayBuffer, onProgress?: OnProgress) {
+      const photo = find(handle);
+      const begun = withRequest(drawing, (at, count) => core.beginRows(photo.pointer, at, count));
+      const rows = succeeded(begun, 0);
+      photo.holders += 1;
+      try {
+        for (let length; (length = succeeded(core.nextBand(rows), -1));) {
+          yield view(core.band(), length);
+          onProgress?.(core.rowsProgress(rows));
+        }
+      } finally {
+        core.endRows(rows);
+        letGo(photo);
+      }
+    },
+
+    memoryBytes: () => core.memory.buffer.byteLength,
+
+    calls: {
+      describe: async (handle: Handle) => answerOf(core.describe(find(handle).pointer)),
+      scan: ask(core.scan),
+      measure: ask(core.measure),
+      async release(handle: Handle) {
+        letGo(find(handle));
+        photos.delete(handle);
+      },
+    },
+  };
+}

@@ -1,0 +1,83 @@
+/** A rectangle as shares of the upright photo's width and height, from 0 to 1. */
+export interface Box {
+  x: number;
+  y: number;
+  w: number;
+  h: number;
+}
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+/** A rectangle in whole pixels of the upright photo. */
+export interface Region extends Size {
+  left: number;
+  top: number;
+}
+
+export interface Detection {
+  box: Box;
+  confidence: number;
+}
+
+export interface FoundFace extends Detection {
+  /** From 1, left to right. */
+  index: number;
+}
+
+export interface FaceStrength {
+  box: Box;
+  /** From 0 to 100. */
+  strength: number;
+}
+
+export type OnProgress = (share: number) => void;
+
+export interface SearchOptions {
+  /** Aborting rejects the search with a `PhotoError` of the code `cancelled`. */
+  signal?: AbortSignal;
+  onProgress?: OnProgress;
+}
+
+export interface FaceDetector {
+  detect(imageUri: string, options?: SearchOptions): Promise<Detection[]>;
+}
+
+/** How the opened pixels differ from the file's. */
+export type Notice = 'reduced' | 'deep-colour' | 'cmyk';
+
+export interface PhotoFacts extends Size {
+  isMonochrome: boolean;
+  /** Changes when the pixels do. */
+  fingerprint: string;
+  notices: Notice[];
+}
+
+/** A temporary PNG. Releasing it removes the file. */
+export interface PngFile {
+  uri: string;
+  release(): void;
+}
+
+/** A part of the photo, drawn at `size`, which is never larger than the region. */
+export interface View {
+  region: Region;
+  size: Size;
+}
+
+/** Its pixels stay in the engine until it is released. */
+export interface Photo extends PhotoFacts {
+  uri: string;
+  /** `faces` is always every face of the photo, since neighbours shape each other's masks. */
+  preview(faces: FaceStrength[], view: View): Promise<PngFile>;
+  render(faces: FaceStrength[], onProgress?: OnProgress): Promise<PngFile>;
+  release(): void;
+}
+
+export interface Engine {
+  /** Rejects with a `PhotoError`. Opening a photo that is already open shares its pixels. */
+  open(uri: string): Promise<Photo>;
+  detector: FaceDetector;
+}
