@@ -1,7 +1,46 @@
-import type { Detection, FoundFace, Size } from '../types';
+import type { Box, Detection, FoundFace, Size } from '../types';
 
-export function selectFaces(detections: Detection[], _photo: Size): FoundFace[] {
-  return [...detections]
-    .sort((a, b) => a.box.x - b.box.x)
-    .map((detection, position) => ({ ...detection, index: position + 1 }));
+export const MIN_CONFIDENCE = 0.5;
+export const MIN_FACE_HEIGHT = 24;
+const MERGE_OVERLAP = 0.5;
+/** A box with this share of its area inside another is the same face, or a part of it. */
+const MERGE_INSIDE = 0.7;
+
+const area = ({ w, h }: Box) => w * h;
+
+function intersection(a: Box, b: Box): Box {
+  const [x, y] = [Math.max(a.x, b.x), Math.max(a.y, b.y)];
+  const w = Math.max(0, Math.min(a.x + a.w, b.x + b.w) - x);
+  const h = Math.max(0, Math.min(a.y + a.h, b.y + b.h) - y);
+  return { x, y, w, h };
+}
+
+export function overlap(a: Box, b: Box) {
+  const shared = area(intersection(a, b));
+  return shared / (area(a) + area(b) - shared);
+}
+
+const isSameFace = (a: Box, b: Box) =>
+  overlap(a, b) > MERGE_OVERLAP ||
+  area(intersection(a, b)) > MERGE_INSIDE * Math.min(area(a), area(b));
+
+/** The faces to show: confident, tall enough, one box each, and numbered from the left. */
+export function selectFaces(detections: Detection[], photo: Size): FoundFace[] {
+  const faces: Detection[] = [];
+  const surestFirst = detections
+    .map(({ box, confidence }) => ({
+      box: intersection(box, { x: 0, y: 0, w: 1, h: 1 }),
+      confidence,
+    }))
+    .filter(({ confidence }) => confidence >= MIN_CONFIDENCE)
+    .filter(({ box }) => box.w > 0 && Math.round(box.h * photo.height) >= MIN_FACE_HEIGHT)
+    .sort((a, b) => b.confidence - a.confidence);
+  for (const detection of surestFirst) {
+    if (!faces.some(({ box }) => isSameFace(box, detection.box))) {
+      faces.push(detection);
+    }
+  }
+  return faces
+    .sort(({ box: a }, { box: b }) => a.x + a.w / 2 - (b.x + b.w / 2) || a.y - b.y)
+    .map((face, position) => ({ ...face, index: position + 1 }));
 }

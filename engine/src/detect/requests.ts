@@ -1,0 +1,93 @@
+// The layouts that cpp/detect/scanner.cpp reads and writes.
+import type { Size } from '../types';
+
+export interface Point {
+  x: number;
+  y: number;
+}
+
+/** A rectangle of the photo as the network is shown it. Its sides are multiples of 32. */
+export interface Window extends Size {
+  /** In photo pixels. */
+  centre: Point;
+  /** Photo pixels per window pixel. */
+  step: number;
+  /** Clockwise, in radians. */
+  angle: number;
+  isMirrored?: boolean;
+}
+
+/** See cpp/detect/tone.h. */
+export interface Tone {
+  reach: number;
+  level: number;
+  contrast: number;
+  tint: number;
+}
+
+export interface Look {
+  window: Window;
+  tone: Tone;
+  /** The lowest score worth reporting. */
+  floor: number;
+}
+
+/** The model's square from brow to chin, by its centre, in photo pixels. */
+export interface Sighting extends Point {
+  size: number;
+  /** The head's clockwise tilt, in radians. */
+  angle: number;
+  score: number;
+  /** Eyes, nose, mouth and ears. */
+  landmarks: Point[];
+}
+
+const PEAK_VALUES = 17;
+
+function axes({ step, angle, isMirrored }: Window) {
+  const [cos, sin] = [step * Math.cos(angle), step * Math.sin(angle)];
+  return isMirrored ? [-cos, -sin, -sin, cos] : [cos, sin, -sin, cos];
+}
+
+function windowValues(window: Window) {
+  return [window.width, window.height, window.centre.x, window.centre.y, ...axes(window)];
+}
+
+export function packLooks(looks: Look[]): ArrayBuffer {
+  const values = looks.flatMap(({ window, tone, floor }) => [
+    ...windowValues(window),
+    ...[tone.reach, tone.level, tone.contrast, tone.tint],
+    Math.log(floor / (1 - floor)),
+  ]);
+  return Float64Array.from(values).buffer;
+}
+
+function readSighting(window: Window, peak: Float64Array): Sighting {
+  const [acrossX, acrossY, downX, downY] = axes(window);
+  const point = (at: number) => {
+    const [u, v] = [peak[at] - window.width / 2, peak[at + 1] - window.height / 2];
+    return {
+      x: window.centre.x + u * acrossX + v * downX,
+      y: window.centre.y + u * acrossY + v * downY,
+    };
+  };
+  const tilt = Math.atan2(peak[8] - peak[6], peak[7] - peak[5]);
+  return {
+    ...point(1),
+    size: ((peak[3] + peak[4]) / 2) * window.step,
+    angle: window.angle + (window.isMirrored ? -tilt : tilt),
+    score: 1 / (1 + Math.exp(-peak[0])),
+    landmarks: [5, 7, 9, 11, 13, 15].map(point),
+  };
+}
+
+/** What each look saw. */
+export function readSightings(looks: Look[], answer: ArrayBuffer): Sighting[][] {
+  const values = new Float64Array(answer);
+  let at = 0;
+  return looks.map(({ window }) =>
+    Array.from({ length: values[at++] }, () =>
+      readSighting(window, values.subarray(at, (at += PEAK_VALUES))),
+    ),
+  );
+}
