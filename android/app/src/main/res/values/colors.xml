@@ -1,0 +1,4 @@
+<resources>
+    <color name="ground">#131313</color>
+    <color name="accent">#FF6B9D</color>
+</resources>
