@@ -5,16 +5,31 @@
 #include "core/numbers.h"
 #include "core/png_rows.h"
 #include "photo/photo.h"
+#include "sharpen/frame.h"
+#include "sharpen/painter.h"
+#include "sharpen/recent.h"
+#include "sharpen/relighter.h"
 
 namespace likeness {
 
 // Draws one photo with its faces sharpened, for previews and for saving alike.
 class Renderer {
  public:
-  explicit Renderer(const Photo&) {}
+  explicit Renderer(const Photo& photo) : pixels_(photo.pixels), relighter_(photo) {}
 
-  // Null when memory ran out. The rows must not outlive the renderer.
-  std::unique_ptr<PngRows> render(Request) { return nullptr; }
+  // Null when memory ran out. The rows must not outlive the renderer, but later calls leave them
+  // as they are.
+  std::unique_ptr<PngRows> render(Request request);
+
+ private:
+  static constexpr size_t kFrameBudget = 32 << 20;
+
+  std::shared_ptr<sharpen::Faces> facesOf(const sharpen::Drawing& drawing);
+
+  const Pixels& pixels_;
+  const sharpen::Relighter relighter_;
+  std::shared_ptr<sharpen::Faces> faces_;
+  sharpen::Recent<sharpen::View, sharpen::Frame> frames_{kFrameBudget};
 };
 
 }  // namespace likeness

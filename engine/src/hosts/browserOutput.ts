@@ -1,7 +1,39 @@
+import { Zlib } from 'fflate';
 import type { HostOutput } from '../host';
+import { chunkParts, PNG_END } from '../png/chunks';
 import type { WasmCore } from './wasmCore';
 
-export function browserOutput(_core: WasmCore): HostOutput {
-  const unbuilt = () => Promise.reject(new Error('PNG output is not built yet'));
-  return { writePng: unbuilt, removeFile: unbuilt };
-}
+type Bytes = Uint8Array<ArrayBuffer>;
+type Deflate = (bands: Iterable<Uint8Array>, take: (piece: Bytes) => void) => Promise<void>;
+
+const compressed: Deflate = async (bands, take) => {
+  const { readable, writable } = new CompressionStream('deflate');
+  const writer = writable.getWriter();
+  const feed = async () => {
+    for (const band of bands) {
+      await writer.write(band.slice());
+    }
+    await writer.close();
+  };
+  await Promise.all([feed(), readable.pipeTo(new WritableStream({ write: take }))]);
+};
+
+// CompressionStream has no level that only stores.
+const stored: Deflate = async (bands, take) => {
+  const zlib = new Zlib({ level: 0 }, piece => take(piece as Bytes));
+  for (const band of bands) {
+    zlib.push(band);
+  }
+  zlib.push(new Uint8Array(), true);
+};
+
+export const browserOutput = (core: WasmCore): HostOutput => ({
+  async writePng(photo, { drawing, head, compress }, onProgress) {
+    const parts: BlobPart[] = [head];
+    await (compress ? compressed : stored)(core.bands(photo, drawing, onProgress), piece => {
+      parts.push(...chunkParts('IDAT', piece));
+    });
+    return URL.createObjectURL(new Blob([...parts, PNG_END], { type: 'image/png' }));
+  },
+  removeFile: async uri => URL.revokeObjectURL(uri),
+});

@@ -1,15 +1,68 @@
 import type { PngRequest } from '../host';
 import type { LoadedPhoto } from '../open/loadPhoto';
-import type { FaceStrength, View } from '../types';
+import { pngHead, profileChunk, pngChunk } from '../png/chunks';
+import type { FaceStrength, Size, View } from '../types';
+import { faceShape } from './faceShape';
+import { amountOf, MAX_STRENGTH } from './strength';
 
 export interface PngRequests {
   preview(faces: FaceStrength[], view: View): PngRequest;
   save(faces: FaceStrength[]): PngRequest;
 }
 
-export function pngRequests(_photo: LoadedPhoto): PngRequests {
-  const unbuilt = () => {
-    throw new Error('Sharpening is not built yet');
+const isWithin = (value: number, low: number, high: number) => value >= low && value <= high;
+
+// The core trusts its requests, so nothing out of range may reach it.
+function checkFace({ box, strength }: FaceStrength) {
+  const touchesPhoto = (start: number, length: number) =>
+    isWithin(length, 1e-6, 2) && isWithin(start, -length, 1);
+  if (!touchesPhoto(box.x, box.w) || !touchesPhoto(box.y, box.h)) {
+    throw new RangeError(`The box ${JSON.stringify(box)} is not in the photo`);
+  }
+  if (!isWithin(strength, 0, MAX_STRENGTH)) {
+    throw new RangeError(`The strength ${strength} is not from 0 to ${MAX_STRENGTH}`);
+  }
+}
+
+function checkView({ region, size }: View, photo: Size) {
+  const fits = (start: number, length: number, drawn: number, limit: number) =>
+    [start, length, drawn].every(Number.isInteger) &&
+    isWithin(drawn, 1, length) &&
+    isWithin(start, 0, limit - length);
+  if (
+    !fits(region.left, region.width, size.width, photo.width) ||
+    !fits(region.top, region.height, size.height, photo.height)
+  ) {
+    throw new RangeError(
+      `The view ${JSON.stringify({ region, size })} must be whole pixels of the photo, not enlarged`,
+    );
+  }
+}
+
+export function pngRequests(photo: LoadedPhoto & { colourChunks?: Uint8Array[] }): PngRequests {
+  const { width, height, channels, profile, exif } = photo;
+  const colourChunks = [...(photo.colourChunks ?? []), ...(profile ? [profileChunk(profile)] : [])];
+
+  function request(faces: FaceStrength[], view: View, isSave: boolean): PngRequest {
+    faces.forEach(checkFace);
+    checkView(view, photo);
+    const { region, size } = view;
+    const drawing = Float64Array.from([
+      Number(isSave),
+      ...[region.left, region.top, region.left + region.width, region.top + region.height],
+      ...[size.width, size.height],
+      ...faces.flatMap(face => [
+        ...Object.values(faceShape(face.box, photo)),
+        amountOf(face.strength),
+      ]),
+    ]);
+    const chunks = isSave && exif ? [...colourChunks, pngChunk('eXIf', exif)] : colourChunks;
+    return { drawing: drawing.buffer, head: pngHead(size, channels, chunks), compress: isSave };
+  }
+
+  const whole = { region: { left: 0, top: 0, width, height }, size: { width, height } };
+  return {
+    preview: (faces, view) => request(faces, view, false),
+    save: faces => request(faces, whole, true),
   };
-  return { preview: unbuilt, save: unbuilt };
 }

@@ -1,0 +1,87 @@
+// CIELAB and PNG reading for tests, sharing no code with the engine.
+import { inflateSync } from 'node:zlib';
+import { PNG } from 'pngjs';
+
+const WHITE = [0.95047, 1, 1.08883];
+
+/** A colour space is the linear light of a code, and a matrix from there to XYZ over D65 white. */
+export const SRGB = {
+  linear: code =>
+    code / 255 <= 0.04045 ? code / 255 / 12.92 : ((code / 255 + 0.055) / 1.055) ** 2.4,
+  matrix: [
+    [0.412453, 0.35758, 0.180423],
+    [0.212671, 0.71516, 0.072169],
+    [0.019334, 0.119193, 0.950227],
+  ].map((row, axis) => row.map(value => value / WHITE[axis])),
+};
+
+const curve = t => (t > 216 / 24389 ? Math.cbrt(t) : ((24389 / 27) * t + 16) / 116);
+
+/** [L, a, b] of 8-bit [red, green, blue]. */
+export function lab([red, green, blue], { linear, matrix } = SRGB) {
+  const [r, g, b] = [linear(red), linear(green), linear(blue)];
+  const [x, y, z] = matrix.map(row => curve(row[0] * r + row[1] * g + row[2] * b));
+  return [116 * y - 16, 500 * (x - y), 200 * (y - z)];
+}
+
+/** A PNG's size, its pixels as RGBA `data`, and what its chunks say. */
+export function readPng(bytes) {
+  const { width, height, data, color, alpha } = PNG.sync.read(bytes);
+  const chunks = {};
+  for (let at = 8; at < bytes.length; at += bytes.readUInt32BE(at) + 12) {
+    const body = bytes.subarray(at + 8, at + 8 + bytes.readUInt32BE(at));
+    chunks[bytes.toString('latin1', at + 4, at + 8)] = body;
+  }
+  const profile = chunks.iCCP && inflateSync(chunks.iCCP.subarray(chunks.iCCP.indexOf(0) + 2));
+  return { width, height, data, isGrey: !color, hasAlpha: alpha, profile, exif: chunks.eXIf };
+}
+
+/** Whether the centre of pixel (x, y) lies in a normalised box. */
+export const inBox =
+  (box, { width, height }) =>
+  (x, y) =>
+    Math.abs((x + 0.5) / width - box.x - box.w / 2) < box.w / 2 &&
+    Math.abs((y + 0.5) / height - box.y - box.h / 2) < box.h / 2;
+
+/** Whether the centre of pixel (x, y) lies in the ellipse of a normalised box expanded by 20%. */
+export const inMask =
+  (box, { width, height }) =>
+  (x, y) =>
+    Math.hypot(
+      ((x + 0.5) / width - box.x - box.w / 2) / box.w,
+      ((y + 0.5) / height - box.y - box.h / 2) / box.h,
+    ) < 0.6;
+
+/**
+ * Compares two RGBA pictures of one size at the pixels where `isCounted(x, y)`. It counts those
+ * that `changed` and those `recoloured` (a or b rounds differently, or alpha differs), and gives
+ * `drift`, the mean change in L, and `meanChange`, the mean size of that change.
+ */
+export function compare(before, after, isCounted = () => true, space = SRGB) {
+  const found = { pixels: 0, changed: 0, recoloured: 0, drift: 0, meanChange: 0 };
+  for (let y = 0, at = 0; y < before.height; y++) {
+    for (let x = 0; x < before.width; x++, at += 4) {
+      if (!isCounted(x, y)) {
+        continue;
+      }
+      found.pixels += 1;
+      const [old, now] = [before, after].map(({ data }) => [
+        data[at],
+        data[at + 1],
+        data[at + 2],
+        data[at + 3],
+      ]);
+      if (old.some((code, channel) => code !== now[channel])) {
+        const [from, to] = [lab(old, space), lab(now, space)];
+        const differs = axis => Math.round(from[axis]) !== Math.round(to[axis]);
+        found.changed += 1;
+        found.recoloured += Number(differs(1) || differs(2) || old[3] !== now[3]);
+        found.drift += to[0] - from[0];
+        found.meanChange += Math.abs(to[0] - from[0]);
+      }
+    }
+  }
+  found.drift /= found.pixels || 1;
+  found.meanChange /= found.pixels || 1;
+  return found;
+}
