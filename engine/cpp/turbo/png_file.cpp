@@ -34,7 +34,8 @@ class IdatWriter {
  public:
   IdatWriter(NewFile& file, bool compress) : file_(file), output_(kIdatBytes) {
     const int level = compress ? Z_BEST_SPEED : Z_NO_COMPRESSION;
-    orOutOfMemory(deflateInit2(&stream_, level, Z_DEFLATED, MAX_WBITS, 8, Z_RLE) == Z_OK);
+    orOutOfMemory(deflateInit2(&stream_, level, Z_DEFLATED, MAX_WBITS, MAX_MEM_LEVEL, Z_RLE) ==
+                  Z_OK);
   }
   IdatWriter(const IdatWriter&) = delete;
   ~IdatWriter() { deflateEnd(&stream_); }

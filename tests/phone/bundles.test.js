@@ -1,0 +1,83 @@
+import { readFileSync } from 'node:fs';
+import { SourceMap } from 'node:module';
+import { join, relative } from 'node:path';
+import { scratchFolder } from '../support/scratch';
+import { findMissingApis } from './support/hermes';
+import { BUILD_TIMEOUT, reactNative, ROOT, run } from './support/toolchain';
+
+const folder = scratchFolder();
+const HERMES_BYTECODE_MAGIC = 'c61fbc03c103191f';
+const NOT_FOR_PHONES =
+  /\.web\.[jt]sx?$|^(tests|web|server|scripts)\/|^engine\/src\/hosts\/(?!phone)/;
+
+/** Library code that names a missing API on a path that the app never takes. */
+const UNREACHED = [];
+
+function hermesc(...args) {
+  const program = join(ROOT, 'node_modules/hermes-compiler/hermesc/linux64-bin/hermesc');
+  return process.arch === 'x64' ? run(program, args) : run('qemu-x86_64', [program, ...args]);
+}
+
+test('the search for missing APIs finds them, and accepts a guard', () => {
+  const names = findMissingApis(`
+    (function () { return structuredClone([].toSorted()); })();
+    (function () { return typeof document === 'object' && document.title; })();
+    (function (Buffer) { return Buffer.from(document.title); })();
+  `).map(({ name }) => name);
+  expect(names).toEqual(['structuredClone', 'toSorted', 'document']);
+});
+
+describe.each(['ios', 'android'])('the release bundle for %s', platform => {
+  const bundle = join(folder, `${platform}.js`);
+  let map;
+
+  beforeAll(async () => {
+    await reactNative(
+      'bundle',
+      ...[
+        '--platform',
+        platform,
+        '--entry-file',
+        'index.js',
+        '--dev',
+        'false',
+        '--minify',
+        'false',
+      ],
+      ...['--bundle-output', bundle, '--sourcemap-output', `${bundle}.map`, '--max-workers', '2'],
+    );
+    map = JSON.parse(readFileSync(`${bundle}.map`, 'utf8'));
+  }, BUILD_TIMEOUT);
+
+  test('compiles to Hermes bytecode', async () => {
+    await hermesc('-emit-binary', '-O', '-w', '-out', `${bundle}.hbc`, bundle);
+    expect(readFileSync(`${bundle}.hbc`).toString('hex', 0, 8)).toBe(HERMES_BYTECODE_MAGIC);
+  });
+
+  test('holds the real engine, photo library and billing, and no stand-in', () => {
+    const sources = map.sources.map(source => relative(ROOT, source));
+    expect(sources).toEqual(
+      expect.arrayContaining([
+        'engine/specs/NativeLikenessEngine.ts',
+        'engine/src/detect/search.ts',
+        'specs/NativePhotoLibrary.ts',
+        'specs/NativeStoreBilling.ts',
+      ]),
+    );
+    expect(sources.filter(source => NOT_FOR_PHONES.test(source))).toEqual([]);
+    expect(/isStandIn: true|WebAssembly\./.test(readFileSync(bundle, 'utf8'))).toBe(false);
+  });
+
+  test('uses no API that Hermes lacks', () => {
+    const sourceMap = new SourceMap(map);
+    const uses = findMissingApis(readFileSync(bundle, 'utf8'))
+      .map(({ name, line, column }) => {
+        const { originalSource } = sourceMap.findEntry(line - 1, column);
+        return `${relative(ROOT, originalSource ?? bundle)}: ${name}`;
+      })
+      // React Native's own modules use the globals that its runtime installs.
+      .filter(use => !/^node_modules\/(react-native|@react-native|metro-runtime)\/|^\.\./.test(use))
+      .filter(use => !UNREACHED.some(pattern => pattern.test(use)));
+    expect([...new Set(uses)]).toEqual([]);
+  });
+});

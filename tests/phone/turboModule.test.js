@@ -1,0 +1,160 @@
+import { existsSync, mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { dirname, join } from 'node:path';
+import { fileURLToPath, pathToFileURL } from 'node:url';
+import { PNG } from 'pngjs';
+import sharp from 'sharp';
+import { createNodeEngine } from '../../engine/src/hosts/node';
+import { fixture } from '../support/fixtures';
+import { scratchFolder } from '../support/scratch';
+import { buildPhone } from './support/jsiRuntime';
+import { BUILD_TIMEOUT } from './support/toolchain';
+import { wholeJob } from './support/wholeJob';
+
+const folder = scratchFolder();
+const uriOf = path => pathToFileURL(path).href;
+const hopper = uriOf(fixture('hopper.jpg'));
+let onPhone;
+
+// pngjs checks every chunk's CRC, and converts no colour.
+function readPng(pathOrUri) {
+  const path = pathOrUri.startsWith('file:') ? fileURLToPath(pathOrUri) : pathOrUri;
+  const { width, height, colorType, data } = PNG.sync.read(readFileSync(path));
+  return { width, height, colorType, data };
+}
+
+function expectSamePicture(actual, expected) {
+  const [{ data, ...shape }, { data: wanted, ...wantedShape }] = [actual, expected].map(readPng);
+  expect(shape).toEqual(wantedShape);
+  expect(data.equals(wanted)).toBe(true);
+}
+
+async function make(name, image) {
+  await image.toFile(join(folder, name));
+  return join(folder, name);
+}
+
+const plain = (width, height, background) =>
+  sharp({ create: { width, height, channels: 4, background } });
+
+beforeAll(async () => {
+  onPhone = await buildPhone(folder);
+}, BUILD_TIMEOUT);
+
+describe('the engine as a Turbo Module, under JSI and sanitizers', () => {
+  const turnedP3 = () =>
+    sharp(fixture('hopper.jpg'))
+      .resize(240)
+      .rotate(270)
+      .withIccProfile('p3')
+      .withMetadata({ orientation: 6 });
+
+  test.each([
+    [
+      'a group in grey',
+      () => make('group.jpg', sharp(fixture('expedition-1897.jpg')).resize(640).greyscale()),
+    ],
+    ['a turned Display P3 portrait', () => make('turned.jpg', turnedP3())],
+  ])('opens, detects, previews and saves %s exactly as WebAssembly does', async (_, create) => {
+    const path = await create();
+    const phone = await onPhone('doWholeJob', { uri: uriOf(path) });
+    const wasm = await wholeJob(await createNodeEngine({ folder }), path);
+
+    expect(phone.error).toBeUndefined();
+    expect(phone.found.length).toBeGreaterThan(0);
+    expect(phone.found).toEqual(wasm.found);
+    expect(phone.facts).toEqual(wasm.facts);
+    expectSamePicture(phone.preview, wasm.preview);
+    expectSamePicture(phone.saved, wasm.saved);
+    const profileOf = async file => (await sharp(file).metadata()).icc;
+    expect(await profileOf(fileURLToPath(phone.saved))).toEqual(await profileOf(wasm.saved));
+    expect(phone.progress).toEqual([...phone.progress].sort((a, b) => a - b));
+    expect(phone.progress.at(-1)).toBe(1);
+    expect(readdirSync(phone.temporaryFolder)).toHaveLength(2);
+  });
+
+  test('finishes work under way on a released photo, and removes only its own files', async () => {
+    const otherFile = join(folder, 'other.png');
+    writeFileSync(otherFile, 'not ours');
+    const result = await onPhone('releaseEverything', { uri: hopper, otherFile: uriOf(otherFile) });
+    expect(result).toMatchObject({ wasWritten: true, tooLate: 'cancelled' });
+    expect(readdirSync(result.temporaryFolder)).toEqual([]);
+    expect(existsSync(otherFile)).toBe(true);
+  });
+
+  test('drops results that outlive the runtime', async () => {
+    const large = await make('large.jpg', sharp(fixture('hopper.jpg')).resize(1500));
+    const result = await onPhone('leaveDuringSave', { uri: uriOf(large) });
+    expect(result.hasLeft).toBe(true);
+    for (const name of readdirSync(result.temporaryFolder)) {
+      expect(readPng(join(result.temporaryFolder, name)).width).toBe(1500);
+    }
+  });
+
+  test('sweeps what an earlier run left behind', async () => {
+    const cache = join(folder, 'used-cache');
+    const leftOver = join(cache, 'likeness-engine/Likeness_1.png');
+    mkdirSync(dirname(leftOver), { recursive: true });
+    writeFileSync(leftOver, '');
+    await onPhone('listFormats', {}, { cache });
+    expect(existsSync(leftOver)).toBe(false);
+  });
+
+  test('names the cause for a bad file', async () => {
+    const files = {
+      empty: '',
+      unsupported: 'Dear Aunt Edith, here is the photo that you asked for.',
+      damaged: readFileSync(fixture('hopper.jpg')).subarray(0, 20_000),
+    };
+    Object.entries(files).forEach(([name, bytes]) => writeFileSync(join(folder, name), bytes));
+    const causes = [...Object.keys(files), 'missing'];
+    const uris = causes.map(name => uriOf(join(folder, name)));
+    expect((await onPhone('openEach', { uris })).failures).toEqual(causes);
+  });
+
+  test('reads ranges, also at and past the end of a file', async () => {
+    const path = join(folder, 'five bytes');
+    writeFileSync(path, Uint8Array.of(1, 2, 3, 4, 5));
+    const ranges = [
+      [0, 2],
+      [3, 1e9],
+      [5, 1],
+      [9, 1],
+    ];
+    const { parts } = await onPhone('readRanges', { uri: uriOf(path), ranges });
+    expect(parts).toEqual([[1, 2], [4, 5], [], []]);
+  });
+
+  test('reports a write that fails midway, and leaves no file', async () => {
+    const launcher = ['sh', '-c', 'trap "" XFSZ; ulimit -f 64; exec "$@"', 'sh'];
+    const path = await make('untagged.png', sharp(fixture('hopper.jpg')));
+    const result = await onPhone('saveUnchanged', { uri: uriOf(path) }, { launcher });
+    expect(result.error).toBe('write-failed');
+    expect(readdirSync(result.temporaryFolder)).toEqual([]);
+  });
+
+  test('checks the size against free memory before decoding', async () => {
+    const phone = { freeMemory: 500_000 };
+    const attempt = longEdge => onPhone('decodeDirectly', { uri: hopper, longEdge }, phone);
+    expect((await attempt(0)).failure).toBe('out-of-memory');
+    expect((await attempt(200)).failure).toBe('none');
+  });
+
+  test('reduces a photo that does not fit, with straight alpha', async () => {
+    const path = await make('wide.png', plain(8192, 64, { r: 200, g: 100, b: 50, alpha: 0.5 }));
+    const phone = { freeMemory: 2_000_000 };
+    const { notices, saved } = await onPhone('saveUnchanged', { uri: uriOf(path) }, phone);
+    const { width, height, data } = readPng(saved);
+    expect({ notices, width, height }).toEqual({ notices: ['reduced'], width: 4096, height: 32 });
+    [200, 100, 50, 128].forEach((code, at) => expect(Math.abs(data[at] - code)).toBeLessThan(3));
+  });
+
+  test.each([
+    [{ OS: 'ios', Version: '15.1' }, ['TIFF', 'HEIC']],
+    [{ OS: 'ios', Version: '26.0.1' }, ['TIFF', 'HEIC', 'AVIF']],
+    [{ OS: 'android', Version: 24 }, []],
+    [{ OS: 'android', Version: 34 }, ['HEIC', 'AVIF']],
+  ])('offers the formats that %j decodes', async (system, extra) => {
+    const { formats } = await onPhone('listFormats', {}, { system });
+    expect(formats).toEqual(['JPEG', 'PNG', 'WebP', 'GIF', 'BMP', ...extra]);
+  });
+});
