@@ -47,7 +47,8 @@ bool FaceLayer::build() {
     levels_.push_back(halved(levels_.back()));
     if (!levels_.back()) return false;
   }
-  return takeSamples();
+  takeSamples();
+  return true;
 }
 
 Plane FaceLayer::readLightness() const {
@@ -103,7 +104,7 @@ void FaceLayer::taperAndCentre(Plane& detail) const {
   });
 }
 
-bool FaceLayer::takeSamples() {
+void FaceLayer::takeSamples() {
   // Every pixel of a small face; otherwise an even spread that no pattern in the photo can match.
   const int64_t pixelCount = int64_t(area_.width()) * area_.height();
   const bool takesAll = pixelCount <= kSamples;
@@ -123,7 +124,6 @@ bool FaceLayer::takeSamples() {
     sampleDetail_.push_back(weight * detailAt(0, x, y)[0]);
     sampleMask_.push_back(weight);
   }
-  return true;
 }
 
 size_t FaceLayer::bytes() const {

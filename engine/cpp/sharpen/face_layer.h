@@ -38,7 +38,7 @@ class FaceLayer {
   bool build();
   Plane readLightness() const;
   void taperAndCentre(Plane& detail) const;
-  bool takeSamples();
+  void takeSamples();
   F32x4 detailAt(size_t level, F32x4 x, float y) const;
   double lightnessSum(const uint8_t* colours) const;
 
