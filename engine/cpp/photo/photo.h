@@ -36,8 +36,8 @@ struct Photo {
   ColourSpace space;
 };
 
-// `orientation` is the EXIF turn still to be made; `colour` is the curves, then the matrix.
-// Empty when memory ran out.
+// `orientation` is the EXIF turn still to be made; `colour` is the curves, then the matrix, then
+// optionally 1 for BGRA pixels. Empty when memory ran out.
 std::optional<Photo> preparePhoto(Pixels decoded, int orientation, Request colour);
 
 // Width, height, channels, the deviation of chroma, and a hash of the pixels.

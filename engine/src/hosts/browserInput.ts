@@ -1,20 +1,110 @@
 import type { HostInput } from '../host';
+import {
+  keepsItsColourSpace,
+  type Format,
+  type Header,
+  type RequestWithHeader,
+} from '../open/header';
+import { canBeReduced, reducedTo } from '../open/limits';
+import { forBgrPixels } from '../open/profile/colourSpace';
+import { hostFailure, type PhotoErrorCode } from '../photoError';
 import type { WasmCore } from './wasmCore';
 
-const blobAt = async (uri: string) => (await fetch(uri)).blob();
+const FORMATS: Format[] = ['JPEG', 'PNG', 'WebP', 'GIF', 'BMP', 'AVIF'];
+const GIGABYTE = 2 ** 30;
+/** Browsers tell only the device's memory, if that. One tab can count on about a quarter. */
+const TAB_SHARE = 1 / 4;
+const USUAL_GIGABYTES = 4;
+const BYTE_ORDER_MARK = 2;
 
-export const browserInput = (core: WasmCore): HostInput => ({
-  formats: async () => ['JPEG', 'PNG', 'WebP', 'GIF', 'AVIF'],
-  freeMemory: async () => 2 ** 31,
-  fileSize: async uri => (await blobAt(uri)).size,
-  readFile: async (uri, offset, length) =>
-    (await blobAt(uri)).slice(offset, offset + length).arrayBuffer(),
-  async decode({ uri, colour }) {
-    const bitmap = await createImageBitmap(await blobAt(uri), { colorSpaceConversion: 'none' });
-    const { width, height } = bitmap;
-    const canvas = new OffscreenCanvas(width, height).getContext('2d')!;
-    canvas.drawImage(bitmap, 0, 0);
-    const bytes = new Uint8Array(canvas.getImageData(0, 0, width, height).data.buffer);
-    return core.adopt({ width, height, channels: 4, bytes, orientation: 1 }, colour);
-  },
-});
+const fail = (code: PhotoErrorCode) => () => Promise.reject(hostFailure(code));
+
+/** Browsers obey EXIF in some formats only. With its byte order blanked none can, and the core turns. */
+function withoutExif(file: Blob, { exifOffsets }: Header) {
+  const ends = [0, ...exifOffsets.map(at => at + BYTE_ORDER_MARK)];
+  const parts = exifOffsets.flatMap((at, index) => [
+    file.slice(ends[index], at),
+    new Uint8Array(BYTE_ORDER_MARK),
+  ]);
+  return new Blob([...parts, file.slice(ends[ends.length - 1])]);
+}
+
+/** AVIF's turn is part of the picture, and every decoder makes it. */
+const isTurnedByDecoder = ({ format }: Header) => format === 'AVIF';
+
+function decodeBitmap(file: Blob, { header, longEdge }: RequestWithHeader) {
+  const options: ImageBitmapOptions = {
+    premultiplyAlpha: 'none',
+    colorSpaceConversion: keepsItsColourSpace(header) ? 'none' : 'default',
+  };
+  if (longEdge) {
+    const { width, height } = reducedTo(longEdge, header);
+    const isSideways = isTurnedByDecoder(header) && header.orientation > 4;
+    [options.resizeWidth, options.resizeHeight] = isSideways ? [height, width] : [width, height];
+    options.resizeQuality = 'high';
+  }
+  return createImageBitmap(withoutExif(file, header), options);
+}
+
+/** Through a video frame, which hands the pixels over as they are. A canvas would premultiply. */
+async function readPixels(bitmap: ImageBitmap) {
+  const { width, height } = bitmap;
+  let frame: VideoFrame | undefined;
+  try {
+    frame = new VideoFrame(bitmap, { timestamp: 0 });
+    const isBgr = frame.format === 'BGRA' || frame.format === 'BGRX';
+    const isPlain = isBgr || frame.format === 'RGBA' || frame.format === 'RGBX';
+    const bytes = new Uint8Array(width * height * 4);
+    await frame.copyTo(bytes, isPlain ? {} : { format: 'RGBA' });
+    return { width, height, channels: 4, bytes, isBgr };
+  } finally {
+    frame?.close();
+    bitmap.close();
+  }
+}
+
+export function browserInput(core: WasmCore): HostInput {
+  // One photo is read in several ranges and then decoded, and each fetch would copy it.
+  let last: { uri: string; file: Blob } | undefined;
+
+  async function fetchFile(uri: string) {
+    const file = await fetch(uri)
+      .then(response => (response.ok ? response.blob() : Promise.reject()))
+      .catch(fail('missing'));
+    last = { uri, file };
+    return file;
+  }
+
+  const fileAt = async (uri: string) => (last?.uri === uri ? last.file : fetchFile(uri));
+
+  return {
+    formats: async () => FORMATS,
+
+    async freeMemory() {
+      const { deviceMemory = USUAL_GIGABYTES } = navigator as { deviceMemory?: number };
+      return deviceMemory * GIGABYTE * TAB_SHARE;
+    },
+
+    fileSize: async uri => (await fetchFile(uri)).size,
+
+    readFile: async (uri, offset, length) =>
+      (await fileAt(uri))
+        .slice(offset, offset + length)
+        .arrayBuffer()
+        .catch(fail('missing')),
+
+    async decode(request: RequestWithHeader) {
+      const { uri, header, longEdge, colour } = request;
+      const file = await fileAt(uri);
+      last = undefined;
+      // A browser gives one error for bad data and for lack of memory. A smaller try tells which.
+      const mayBeMemory = !longEdge && canBeReduced(header);
+      const bitmap = await decodeBitmap(file, request).catch(
+        fail(mayBeMemory ? 'out-of-memory' : 'damaged'),
+      );
+      const { isBgr, ...pixels } = await readPixels(bitmap).catch(fail('out-of-memory'));
+      const orientation = isTurnedByDecoder(header) ? 1 : request.orientation;
+      return core.adopt({ ...pixels, orientation }, isBgr ? forBgrPixels(colour) : colour);
+    },
+  };
+}

@@ -1,22 +1,77 @@
-import { readFile, stat } from 'node:fs/promises';
-import { freemem } from 'node:os';
+import { open, readFile, stat } from 'node:fs/promises';
+import { totalmem } from 'node:os';
 import sharp from 'sharp';
 import type { HostInput } from '../host';
+import { keepsItsColourSpace, type Format, type RequestWithHeader } from '../open/header';
+import { unsupported } from '../open/refusals';
+import { hostFailure } from '../photoError';
 import type { WasmCore } from './wasmCore';
 
+const FORMATS: Format[] = ['JPEG', 'PNG', 'WebP', 'TIFF', 'GIF', 'AVIF'];
+const OUT_OF_MEMORY = /memory|alloc/i;
+
+// Its cache would hold on to decoded photos, and answer for a file that has since changed.
+sharp.cache(false);
+
+function fileFailure({ code }: NodeJS.ErrnoException): never {
+  throw code === 'ENOENT' || code === 'ENOTDIR'
+    ? hostFailure('missing')
+    : new Error(`This file can't be read (${code}). Check its permissions and its disk.`);
+}
+
+async function readRange(path: string, offset: number, length: number) {
+  const file = await open(path);
+  try {
+    const { buffer, bytesRead } = await file.read(new Uint8Array(length), 0, length, offset);
+    return buffer.buffer.slice(0, bytesRead);
+  } finally {
+    await file.close();
+  }
+}
+
+async function decodePixels({ uri, header, longEdge }: RequestWithHeader) {
+  // libvips would take the end of "scan [2]" for options.
+  const input = uri.endsWith(']') ? await readFile(uri) : uri;
+  const image = sharp(input, {
+    ignoreIcc: keepsItsColourSpace(header),
+    // Cameras write harmless oddities that count as warnings.
+    failOn: 'error',
+  });
+  if (longEdge) {
+    image.resize(longEdge, longEdge, { fit: 'inside' });
+  }
+  // Raw grey output has no room for alpha. The core folds grey RGBA back to two channels.
+  const isPlainGrey = header.model === 'grey' && !(await image.metadata()).hasAlpha;
+  return image
+    .toColourspace(isPlainGrey ? 'b-w' : 'srgb')
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+}
+
 export const nodeInput = (core: WasmCore): HostInput => ({
-  formats: async () => ['JPEG', 'PNG', 'WebP', 'TIFF', 'GIF', 'AVIF'],
-  freeMemory: async () => freemem(),
-  fileSize: async uri => (await stat(uri)).size,
-  readFile: async (uri, offset, length) =>
-    new Uint8Array((await readFile(uri)).subarray(offset, offset + length)).buffer,
-  async decode({ uri, orientation, colour }) {
-    const image = sharp(uri, { ignoreIcc: true });
-    const space = (await image.metadata()).channels === 1 ? 'b-w' : 'srgb';
-    const { data, info } = await image
-      .toColourspace(space)
-      .raw()
-      .toBuffer({ resolveWithObject: true });
-    return core.adopt({ ...info, bytes: data, orientation }, colour);
+  formats: async () => FORMATS,
+
+  // Only Linux counts its file cache as available, and it alone ends a process that takes too much.
+  freeMemory: async () =>
+    process.platform === 'linux' ? process.availableMemory() : totalmem() / 2,
+
+  async fileSize(uri) {
+    const file = await stat(uri).catch(fileFailure);
+    if (!file.isFile()) {
+      throw unsupported(file.isDirectory() ? 'a folder' : 'not a plain file', 'Name each photo.');
+    }
+    return file.size;
+  },
+
+  readFile: (uri, offset, length) => readRange(uri, offset, length).catch(fileFailure),
+
+  async decode(request: RequestWithHeader) {
+    const { data, info } = await decodePixels(request).catch(({ message }: Error) => {
+      const cause = message.replaceAll(request.uri, '');
+      throw hostFailure(OUT_OF_MEMORY.test(cause) ? 'out-of-memory' : 'damaged');
+    });
+    // libheif always makes the turn itself.
+    const orientation = request.header.format === 'AVIF' ? 1 : request.orientation;
+    return core.adopt({ ...info, bytes: data, orientation }, request.colour);
   },
 });

@@ -1,5 +1,15 @@
 import type { EngineHost, Handle } from '../host';
-import type { PhotoFacts } from '../types';
+import { fromHostFailure, PhotoError, type PhotoErrorCode } from '../photoError';
+import type { Notice, PhotoFacts } from '../types';
+import { writeExif } from './exif';
+import { keepsItsColourSpace, type Header, type RequestWithHeader } from './header';
+import { canBeReduced, fitsAtFullSize, REDUCED_LONG_EDGE } from './limits';
+import { greyCurve, packColourSpace, SRGB } from './profile/colourSpace';
+import { readProfile, type Profile } from './profile/readProfile';
+import { greyProfile } from './profile/writeProfile';
+import { readHeader } from './readHeader';
+import { damaged, notDecodedHere } from './refusals';
+import { Source } from './source';
 
 export interface LoadedPhoto extends PhotoFacts {
   handle: Handle;
@@ -7,29 +17,90 @@ export interface LoadedPhoto extends PhotoFacts {
   channels: number;
   /** The ICC profile to write into a PNG with these channels. */
   profile?: Uint8Array;
+  /** Whole chunks of a PNG source that describe its colour in other ways, to write as they are. */
+  colourChunks: Uint8Array[];
   /** EXIF to write, as a TIFF structure that holds the date taken and nothing else. */
   exif?: Uint8Array;
 }
 
-const SRGB_CURVE = Array.from({ length: 256 }, (_, code) =>
-  code / 255 <= 0.04045 ? code / 255 / 12.92 : ((code / 255 + 0.055) / 1.055) ** 2.4,
-);
-const SRGB_MATRIX = [
-  [0.412453, 0.35758, 0.180423].map(value => value / 0.95047),
-  [0.212671, 0.71516, 0.072169],
-  [0.019334, 0.119193, 0.950227].map(value => value / 1.08883),
-].flat();
+const MONOCHROME_BELOW = 1;
+
+function failedWith(code: PhotoErrorCode, error: unknown) {
+  const failure = fromHostFailure(error);
+  return failure instanceof PhotoError && failure.code === code;
+}
+
+async function openSource(host: EngineHost, uri: string) {
+  const fetch = async (offset: number, length: number) =>
+    new Uint8Array(await host.readFile(uri, offset, length));
+  return new Source(await host.fileSize(uri), fetch);
+}
+
+/** At full size where limits and memory allow, and else reduced. */
+async function decode(host: EngineHost, request: RequestWithHeader) {
+  const { header } = request;
+  if (!canBeReduced(header) || fitsAtFullSize(header, await host.freeMemory())) {
+    try {
+      return { handle: await host.decode(request), isReduced: false };
+    } catch (error) {
+      if (!canBeReduced(header) || !failedWith('out-of-memory', error)) {
+        throw error;
+      }
+    }
+  }
+  return {
+    handle: await host.decode({ ...request, longEdge: REDUCED_LONG_EDGE }),
+    isReduced: true,
+  };
+}
+
+function noticesFor({ depth, model }: Header, isReduced: boolean) {
+  const applies: Record<Notice, boolean> = {
+    reduced: isReduced,
+    'deep-colour': depth > 8,
+    cmyk: model === 'cmyk',
+  };
+  return (Object.keys(applies) as Notice[]).filter(notice => applies[notice]);
+}
+
+/** A grey PNG can't hold an RGB profile, so it gets a grey one with the same tones. */
+function profileToWrite({ bytes, isGrey, space }: Profile, channels: number) {
+  if (isGrey || channels >= 3) {
+    return bytes;
+  }
+  return space === SRGB ? undefined : greyProfile(greyCurve(space));
+}
 
 export async function loadPhoto(host: EngineHost, uri: string): Promise<LoadedPhoto> {
-  const colour = Float64Array.from([...SRGB_CURVE, ...SRGB_CURVE, ...SRGB_CURVE, ...SRGB_MATRIX]);
-  const handle = await host.decode({
+  const header = await readHeader(await openSource(host, uri));
+  if (!(await host.formats()).includes(header.format)) {
+    throw notDecodedHere(header.format);
+  }
+  const keepsSpace = keepsItsColourSpace(header);
+  const profile = keepsSpace ? await readProfile(header.profile) : undefined;
+  const { handle, isReduced } = await decode(host, {
     uri,
+    header,
     longEdge: 0,
-    orientation: 1,
-    colour: colour.buffer,
-    colourTags: [],
+    orientation: header.orientation,
+    colour: packColourSpace(profile?.space ?? SRGB),
+    colourTags: keepsSpace ? header.colourTags : [],
+  }).catch(error => Promise.reject(failedWith('damaged', error) ? damaged(header.format) : error));
+  const description = await host.describe(handle).catch(async error => {
+    await host.release(handle);
+    throw error;
   });
-  const [width, height, channels] = new Float64Array(await host.describe(handle));
-  const isMonochrome = channels < 3;
-  return { handle, width, height, channels, isMonochrome, fingerprint: '', notices: [] };
+  const [width, height, channels, chromaDeviation, hash] = new Float64Array(description);
+  return {
+    handle,
+    width,
+    height,
+    channels,
+    isMonochrome: chromaDeviation < MONOCHROME_BELOW,
+    fingerprint: hash.toString(16),
+    notices: noticesFor(header, isReduced),
+    profile: profile && profileToWrite(profile, channels),
+    colourChunks: header.colourChunks,
+    exif: header.taken && writeExif(header.taken),
+  };
 }
