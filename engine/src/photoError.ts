@@ -4,6 +4,7 @@ const MESSAGES = {
   damaged: 'This photo is damaged or cut off',
   'too-large': 'This photo is too large to open',
   missing: "This photo can't be found",
+  unreadable: "This file can't be read",
   'out-of-memory': 'There is not enough memory for this photo',
   'disk-full': 'There is not enough free storage',
   'write-failed': "The photo couldn't be written",

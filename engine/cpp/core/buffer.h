@@ -23,6 +23,14 @@ class Buffer {
   T& operator[](size_t index) { return data()[index]; }
   const T& operator[](size_t index) const { return data()[index]; }
 
+  // Keeps the first `count` elements and gives the rest back.
+  void shrink(size_t count) {
+    T* const whole = memory_.release();
+    T* const kept = static_cast<T*>(std::realloc(whole, count * sizeof(T)));
+    memory_.reset(kept ? kept : whole);
+    count_ = count;
+  }
+
  private:
   struct Free {
     void operator()(T* memory) const { std::free(memory); }
