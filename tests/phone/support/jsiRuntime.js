@@ -104,6 +104,7 @@ export async function buildPhone(folder) {
       PHONE_FREE_MEMORY: String(freeMemory),
       PHONE_NODE: process.execPath,
       PHONE_DECODER: join(__dirname, 'systemDecoder.js'),
+      LSAN_OPTIONS: `suppressions=${join(NATIVE, 'leaks.supp')}`,
     };
     const [command, ...args] = [...launcher, runtime, script];
     const { stdout } = await run(command, args, { env, timeout: 110_000 });
