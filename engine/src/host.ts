@@ -1,3 +1,4 @@
+import type { Header } from './open/header';
 import type { OnProgress } from './types';
 
 /** Stands for a photo's pixels inside the core. */
@@ -5,6 +6,7 @@ export type Handle = number;
 
 export interface DecodeRequest {
   uri: string;
+  header: Header;
   /** The long edge to reduce to while decoding, or 0 for full size. */
   longEdge: number;
   /** The file's EXIF turn, 1 to 8. A host whose decoder has made it passes 1 on to the core. */

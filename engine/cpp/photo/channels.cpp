@@ -71,15 +71,6 @@ void keepChannels(uint8_t* bytes, size_t count) {
   }
 }
 
-// Worth a copy only when at least half is spare, since both exist for a moment.
-void giveBackSpareBytes(Pixels& pixels, size_t used) {
-  if (used > pixels.bytes.size() / 2) return;
-  if (Buffer<uint8_t> smaller(used); smaller) {
-    std::memcpy(smaller.data(), pixels.bytes.data(), used);
-    pixels.bytes = std::move(smaller);
-  }
-}
-
 }  // namespace
 
 void foldChannels(Pixels& pixels, bool isBgr) {
@@ -96,7 +87,7 @@ void foldChannels(Pixels& pixels, bool isBgr) {
   if (from == 4 && to == 3 && isBgr) keepChannels<4, 2, 1, 0>(bytes, count);
   if (from == 4 && to == 4 && isBgr) keepChannels<4, 2, 1, 0, 3>(bytes, count);
   pixels.channels = to;
-  giveBackSpareBytes(pixels, count * to);
+  if (to < from) pixels.bytes.shrink(count * to);
 }
 
 }  // namespace likeness

@@ -1,10 +1,5 @@
-import type { HostInput } from '../host';
-import {
-  keepsItsColourSpace,
-  type Format,
-  type Header,
-  type RequestWithHeader,
-} from '../open/header';
+import type { DecodeRequest, HostInput } from '../host';
+import { keepsItsColourSpace, type Format, type Header } from '../open/header';
 import { canBeReduced, reducedTo } from '../open/limits';
 import { forBgrPixels } from '../open/profile/colourSpace';
 import { hostFailure, type PhotoErrorCode } from '../photoError';
@@ -32,7 +27,7 @@ function withoutExif(file: Blob, { exifOffsets }: Header) {
 /** AVIF's turn is part of the picture, and every decoder makes it. */
 const isTurnedByDecoder = ({ format }: Header) => format === 'AVIF';
 
-function decodeBitmap(file: Blob, { header, longEdge }: RequestWithHeader) {
+function decodeBitmap(file: Blob, { header, longEdge }: DecodeRequest) {
   const options: ImageBitmapOptions = {
     premultiplyAlpha: 'none',
     colorSpaceConversion: keepsItsColourSpace(header) ? 'none' : 'default',
@@ -91,9 +86,9 @@ export function browserInput(core: WasmCore): HostInput {
       (await fileAt(uri))
         .slice(offset, offset + length)
         .arrayBuffer()
-        .catch(fail('missing')),
+        .catch(fail('unreadable')),
 
-    async decode(request: RequestWithHeader) {
+    async decode(request) {
       const { uri, header, longEdge, colour } = request;
       const file = await fileAt(uri);
       last = undefined;

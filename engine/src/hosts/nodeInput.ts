@@ -1,8 +1,8 @@
 import { open, readFile, stat } from 'node:fs/promises';
 import { totalmem } from 'node:os';
 import sharp from 'sharp';
-import type { HostInput } from '../host';
-import { keepsItsColourSpace, type Format, type RequestWithHeader } from '../open/header';
+import type { DecodeRequest, HostInput } from '../host';
+import { keepsItsColourSpace, type Format } from '../open/header';
 import { unsupported } from '../open/refusals';
 import { hostFailure } from '../photoError';
 import type { WasmCore } from './wasmCore';
@@ -14,9 +14,7 @@ const OUT_OF_MEMORY = /memory|alloc/i;
 sharp.cache(false);
 
 function fileFailure({ code }: NodeJS.ErrnoException): never {
-  throw code === 'ENOENT' || code === 'ENOTDIR'
-    ? hostFailure('missing')
-    : new Error(`This file can't be read (${code}). Check its permissions and its disk.`);
+  throw hostFailure(code === 'ENOENT' || code === 'ENOTDIR' ? 'missing' : 'unreadable');
 }
 
 async function readRange(path: string, offset: number, length: number) {
@@ -29,7 +27,7 @@ async function readRange(path: string, offset: number, length: number) {
   }
 }
 
-async function decodePixels({ uri, header, longEdge }: RequestWithHeader) {
+async function decodePixels({ uri, header, longEdge }: DecodeRequest) {
   // libvips would take the end of "scan [2]" for options.
   const input = uri.endsWith(']') ? await readFile(uri) : uri;
   const image = sharp(input, {
@@ -65,7 +63,7 @@ export const nodeInput = (core: WasmCore): HostInput => ({
 
   readFile: (uri, offset, length) => readRange(uri, offset, length).catch(fileFailure),
 
-  async decode(request: RequestWithHeader) {
+  async decode(request) {
     const { data, info } = await decodePixels(request).catch(({ message }: Error) => {
       const cause = message.replaceAll(request.uri, '');
       throw hostFailure(OUT_OF_MEMORY.test(cause) ? 'out-of-memory' : 'damaged');

@@ -1,4 +1,3 @@
-import type { DecodeRequest } from '../host';
 import type { Size } from '../types';
 
 export type Format = 'JPEG' | 'PNG' | 'WebP' | 'GIF' | 'BMP' | 'TIFF' | 'HEIC' | 'AVIF';
@@ -21,10 +20,6 @@ export interface Header extends Size {
   colourChunks: Uint8Array[];
   profile?: Uint8Array;
   taken?: DateTaken;
-}
-
-export interface RequestWithHeader extends DecodeRequest {
-  header: Header;
 }
 
 export interface DateTaken {

@@ -1,8 +1,8 @@
-import type { EngineHost, Handle } from '../host';
+import type { DecodeRequest, EngineHost, Handle } from '../host';
 import { fromHostFailure, PhotoError, type PhotoErrorCode } from '../photoError';
 import type { Notice, PhotoFacts } from '../types';
 import { writeExif } from './exif';
-import { keepsItsColourSpace, type Header, type RequestWithHeader } from './header';
+import { keepsItsColourSpace, type Header } from './header';
 import { canBeReduced, fitsAtFullSize, REDUCED_LONG_EDGE } from './limits';
 import { greyCurve, packColourSpace, SRGB } from './profile/colourSpace';
 import { readProfile, type Profile } from './profile/readProfile';
@@ -37,7 +37,7 @@ async function openSource(host: EngineHost, uri: string) {
 }
 
 /** At full size where limits and memory allow, and else reduced. */
-async function decode(host: EngineHost, request: RequestWithHeader) {
+async function decode(host: EngineHost, request: DecodeRequest) {
   const { header } = request;
   if (!canBeReduced(header) || fitsAtFullSize(header, await host.freeMemory())) {
     try {

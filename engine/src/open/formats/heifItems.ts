@@ -17,8 +17,8 @@ export interface Item {
   extents: { at: number; length: number }[];
 }
 
-/** The largest photos have some thousands of tiles, each an item with a few entries. */
-const MAX_META_BYTES = 256 * 1024;
+/** Room for a large profile and for thousands of tiles, each an item with a few entries. */
+const MAX_META_BYTES = 2 * 1024 * 1024;
 /** A version and flags, which many boxes begin with. */
 const FULL_BOX = 4;
 const IN_FILE = 0;
@@ -68,7 +68,7 @@ export const bodyOf = (boxes: Box[], type: string) => boxes.find(box => box.type
 async function readMeta(file: Source) {
   for (let at = 0; ;) {
     const { type, headLength, length } = boxStart(await file.readUpTo(at, 16), file.size - at);
-    if (type === 'meta') {
+    if (type === 'meta' && length <= MAX_META_BYTES) {
       const body = await file.read(at + headLength, length - headLength);
       return boxesIn(body.part(FULL_BOX));
     }
@@ -78,8 +78,8 @@ async function readMeta(file: Source) {
 
 function required(boxes: Box[], type: string) {
   const body = bodyOf(boxes, type);
-  if (!body || body.length > MAX_META_BYTES) {
-    throw new RangeError(`No usable ${type} box`);
+  if (!body) {
+    throw new RangeError(`No ${type} box`);
   }
   return body;
 }

@@ -1,0 +1,49 @@
+// Bundles the `sharpen` command into dist/, where it needs nothing but Node and sharp.
+import { chmodSync, copyFileSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { buildSync } from 'esbuild';
+import { ENGINE } from './coreSources';
+
+const ROOT = join(ENGINE, '..');
+const DIST = join(ROOT, 'dist');
+
+const readPackageFile = (name: string, file: string) =>
+  readFileSync(join(ROOT, 'node_modules', name, file), 'utf8');
+
+function packageNotice(name: string) {
+  const { version, license } = JSON.parse(readPackageFile(name, 'package.json'));
+  return `${name} ${version} (${license})\n\n${readPackageFile(name, 'LICENSE')}`;
+}
+
+function engineNotice() {
+  // The model's package names its licence but ships no copy. TypeScript's has the plain text.
+  const apache = readPackageFile('typescript', 'LICENSE.txt');
+  return `engine.wasm holds:
+
+- The weights of MediaPipe's full-range BlazeFace model, from @mediapipe/face_detection, converted
+  to another layout. Copyright Google LLC (Apache-2.0).
+- Parts of LLVM's libc++ (Apache-2.0 WITH LLVM-exception) and of wasi-libc (Apache-2.0).
+
+${apache}`;
+}
+
+rmSync(DIST, { recursive: true, force: true });
+const { metafile } = buildSync({
+  absWorkingDir: ROOT,
+  entryPoints: ['scripts/command/packaged.ts'],
+  outfile: join(DIST, 'sharpen.cjs'),
+  banner: { js: '#!/usr/bin/env node' },
+  bundle: true,
+  platform: 'node',
+  target: 'node20',
+  external: ['sharp'],
+  metafile: true,
+});
+chmodSync(join(DIST, 'sharpen.cjs'), 0o755);
+copyFileSync(join(ENGINE, 'generated/engine.wasm'), join(DIST, 'engine.wasm'));
+
+const bundled = Object.keys(metafile.inputs).flatMap(
+  path => /.*node_modules\/((?:@[^/]+\/)?[^/]+)/.exec(path)?.[1] ?? [],
+);
+const notices = [engineNotice(), ...[...new Set(bundled)].sort().map(packageNotice)];
+writeFileSync(join(DIST, 'NOTICES.txt'), notices.join(`\n${'-'.repeat(80)}\n\n`));

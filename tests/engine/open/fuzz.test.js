@@ -1,0 +1,145 @@
+// A short seeded run. FUZZ_RUNS and FUZZ_SEED make it a long or a new one.
+import fc from 'fast-check';
+import { writeExif } from '../../../engine/src/open/exif';
+import { greyCurve } from '../../../engine/src/open/profile/colourSpace';
+import { readProfile } from '../../../engine/src/open/profile/readProfile';
+import { greyProfile } from '../../../engine/src/open/profile/writeProfile';
+import { PhotoError } from '../../../engine/src/photoError';
+import { DATE_TAKEN } from '../../support/variants';
+import { imageOf, jpeg, png } from '../../support/variants/pictures';
+import { ADOBE_RGB, DISPLAY_P3, icc, parametric, sampled } from '../../support/variants/profiles';
+import {
+  be32,
+  bmp,
+  box,
+  bytes,
+  heic,
+  pngChunk,
+  profileChunk,
+  tiff16,
+  withChunk,
+  withJpegProfile,
+  withSegment,
+} from '../../support/variants/writers';
+import { headerOf } from './reading';
+
+const RUN = {
+  numRuns: Number(process.env.FUZZ_RUNS ?? 1500),
+  seed: Number(process.env.FUZZ_SEED ?? 1),
+};
+const TINY = { width: 4, height: 3, channels: 3, data: Buffer.alloc(36, 'abcdefg') };
+const EXIF = Buffer.from(writeExif({ time: DATE_TAKEN, zone: '+01:00' }));
+const { profile: PROFILE } = DISPLAY_P3;
+
+const edit = fc.record({
+  place: fc.noBias(fc.nat()),
+  data: fc.oneof(
+    fc.uint8Array({ maxLength: 4 }),
+    fc.constantFrom(
+      [0],
+      [1],
+      [0, 0],
+      [255, 255],
+      ...[0, 1, 8, 2 ** 31 - 1, 2 ** 31, -1].map(n => be32(n)),
+    ),
+  ),
+  kind: fc.constantFrom('replace', 'replace', 'replace', 'replace', 'replace', 'insert', 'cut'),
+});
+
+const mutationsOf = original =>
+  fc.array(edit, { minLength: 1, maxLength: 4 }).map(edits =>
+    edits.reduce((file, { place, data, kind }) => {
+      const at = place % (file.length || 1);
+      const rest = { replace: at + data.length, insert: at, cut: file.length }[kind];
+      return bytes(file.subarray(0, at), data, file.subarray(rest));
+    }, original),
+  );
+
+const encoded = async format =>
+  mutationsOf(await imageOf(TINY).withMetadata({ orientation: 7 }).toFormat(format).toBuffer());
+
+const FILES = {
+  JPEG: async () =>
+    mutationsOf(withSegment(withJpegProfile(await jpeg(TINY), PROFILE, 2), 0xe1, 'Exif\0\0', EXIF)),
+  PNG: async () =>
+    mutationsOf(withChunk(await png(TINY), bytes(profileChunk(PROFILE), pngChunk('eXIf', EXIF)))),
+  'PNG chunks under right checksums': async () => {
+    const file = await png(TINY);
+    return fc
+      .tuple(mutationsOf(profileChunk(PROFILE).subarray(8, -4)), mutationsOf(EXIF))
+      .map(([profile, exif]) =>
+        withChunk(file, bytes(pngChunk('iCCP', profile), pngChunk('eXIf', exif))),
+      );
+  },
+  WebP: () => encoded('webp'),
+  GIF: () => encoded('gif'),
+  AVIF: () => encoded('avif'),
+  BMP: () => mutationsOf(bmp(TINY)),
+  TIFF: () =>
+    mutationsOf(tiff16(TINY, { 274: 6, 700: bytes('exif:DateTimeOriginal="1974-06-01"') })),
+  HEIC: () =>
+    mutationsOf(
+      heic({ properties: [box('irot', [1]), box('imir', [0])], exif: EXIF, tileBytes: 8 }),
+    ),
+};
+
+async function expectSoundProfile(data) {
+  const space = (await readProfile(data))?.space;
+  if (space) {
+    const isSound = curve =>
+      curve.length === 256 &&
+      curve.every((light, code) => light >= (curve[code - 1] ?? 0) && light <= 1);
+    expect(space.curves.map(isSound)).toEqual([true, true, true]);
+    space.matrix.forEach(([r, g, b]) => expect(r + g + b).toBeCloseTo(1, 3));
+    expect((await readProfile(greyProfile(greyCurve(space)))).isGrey).toBe(true);
+  }
+}
+
+test.each(Object.keys(FILES))(
+  'mangled %s gives a sound header or a PhotoError',
+  async name => {
+    const property = fc.asyncProperty(await FILES[name](), async file => {
+      const header = await headerOf(file).catch(error =>
+        error instanceof PhotoError ? undefined : Promise.reject(error),
+      );
+      if (header) {
+        const { width, height, orientation, taken, colourTags, exifOffsets } = header;
+        expect(width >= 1 && height >= 1 && width * height <= 250e6).toBe(true);
+        expect([1, 2, 3, 4, 5, 6, 7, 8]).toContain(orientation);
+        expect(taken?.time ?? DATE_TAKEN).toMatch(/^\d{4}:\d\d:\d\d \d\d:\d\d:\d\d$/);
+        const ends = colourTags.map((value, at) => (at % 2 ? colourTags[at - 1] + value : value));
+        for (const places of [ends, exifOffsets]) {
+          expect(
+            [...places, file.length].every((place, at, all) => place >= (all[at - 1] ?? 0)),
+          ).toBe(true);
+        }
+        await expectSoundProfile(header.profile);
+      }
+    });
+    await fc.assert(property, RUN);
+  },
+  600_000,
+);
+
+test('a mangled profile gives a sound colour space or none', async () => {
+  const greys = [sampled(0, 900, 20000, 65535), parametric(4, 2, 1, 0, 0.125, 0.25, 0, 0)].map(
+    kTRC => icc('GRAY', { kTRC }),
+  );
+  const profiles = [PROFILE, ADOBE_RGB.profile, ...greys].map(mutationsOf);
+  await fc.assert(fc.asyncProperty(fc.oneof(...profiles), expectSoundProfile), RUN);
+}, 600_000);
+
+test.each([
+  ['JPEG padding', bytes('\xff\xd8', Buffer.alloc(20e6, 0xff))],
+  ['JPEG segments', bytes('\xff\xd8', Buffer.alloc(20e6, '\xff\xe0\0\x02', 'latin1'))],
+  ['WebP chunks', bytes('RIFF\xff\xff\xff\x0fWEBP', Buffer.alloc(20e6))],
+  ['HEIC boxes', bytes(box('ftyp', 'heic'), Buffer.alloc(20e6, box('free')))],
+  [
+    'HEIC properties',
+    bytes(box('ftyp', 'heic'), box('meta', be32(0), Buffer.alloc(15e6, box('free')))),
+  ],
+])('endless %s are given up on early', async (_, file) => {
+  let read = 0;
+  await expect(headerOf(file, { onFetch: length => (read += length) })).rejects.toThrow(/damaged/);
+  expect(read).toBeLessThan(1e6);
+});
