@@ -24,7 +24,7 @@ function withoutExif(file: Blob, { exifOffsets }: Header) {
   return new Blob([...parts, file.slice(ends[ends.length - 1])]);
 }
 
-/** AVIF's turn is part of the picture, and every decoder makes it. */
+/** AVIF's turn is part of the picture and can't be hidden. */
 const isTurnedByDecoder = ({ format }: Header) => format === 'AVIF';
 
 function decodeBitmap(file: Blob, { header, longEdge }: DecodeRequest) {
@@ -43,15 +43,17 @@ function decodeBitmap(file: Blob, { header, longEdge }: DecodeRequest) {
 
 /** Through a video frame, which hands the pixels over as they are. A canvas would premultiply. */
 async function readPixels(bitmap: ImageBitmap) {
-  const { width, height } = bitmap;
-  let frame: VideoFrame | undefined;
+  let frame: (VideoFrame & { rotation?: number; flip?: boolean }) | undefined;
   try {
     frame = new VideoFrame(bitmap, { timestamp: 0 });
+    const { width, height } = frame.visibleRect ?? bitmap;
     const isBgr = frame.format === 'BGRA' || frame.format === 'BGRX';
     const isPlain = isBgr || frame.format === 'RGBA' || frame.format === 'RGBX';
     const bytes = new Uint8Array(width * height * 4);
     await frame.copyTo(bytes, isPlain ? {} : { format: 'RGBA' });
-    return { width, height, channels: 4, bytes, isBgr };
+    // Chromium only notes a bitmap's turn on the frame, and leaves the pixels as stored.
+    const isTurnPending = Boolean(frame.rotation || frame.flip);
+    return { width, height, channels: 4, bytes, isBgr, isTurnPending };
   } finally {
     frame?.close();
     bitmap.close();
@@ -97,8 +99,10 @@ export function browserInput(core: WasmCore): HostInput {
       const bitmap = await decodeBitmap(file, request).catch(
         fail(mayBeMemory ? 'out-of-memory' : 'damaged'),
       );
-      const { isBgr, ...pixels } = await readPixels(bitmap).catch(fail('out-of-memory'));
-      const orientation = isTurnedByDecoder(header) ? 1 : request.orientation;
+      const { isBgr, isTurnPending, ...pixels } = await readPixels(bitmap).catch(
+        fail('out-of-memory'),
+      );
+      const orientation = isTurnedByDecoder(header) && !isTurnPending ? 1 : request.orientation;
       return core.adopt({ ...pixels, orientation }, isBgr ? forBgrPixels(colour) : colour);
     },
   };

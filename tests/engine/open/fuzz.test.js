@@ -1,5 +1,5 @@
 // A short seeded run. FUZZ_RUNS and FUZZ_SEED make it a long or a new one.
-import fc from 'fast-check';
+import { createHash } from 'node:crypto';
 import { writeExif } from '../../../engine/src/open/exif';
 import { greyCurve } from '../../../engine/src/open/profile/colourSpace';
 import { readProfile } from '../../../engine/src/open/profile/readProfile';
@@ -23,37 +23,40 @@ import {
 } from '../../support/variants/writers';
 import { headerOf } from './reading';
 
-const RUN = {
-  numRuns: Number(process.env.FUZZ_RUNS ?? 1500),
-  seed: Number(process.env.FUZZ_SEED ?? 1),
-};
+const { FUZZ_RUNS = 1500, FUZZ_SEED = 1 } = process.env;
 const TINY = { width: 4, height: 3, channels: 3, data: Buffer.alloc(36, 'abcdefg') };
 const EXIF = Buffer.from(writeExif({ time: DATE_TAKEN, zone: '+01:00' }));
 const { profile: PROFILE } = DISPLAY_P3;
 
-const edit = fc.record({
-  place: fc.noBias(fc.nat()),
-  data: fc.oneof(
-    fc.uint8Array({ maxLength: 4 }),
-    fc.constantFrom(
-      [0],
-      [1],
-      [0, 0],
-      [255, 255],
-      ...[0, 1, 8, 2 ** 31 - 1, 2 ** 31, -1].map(n => be32(n)),
-    ),
-  ),
-  kind: fc.constantFrom('replace', 'replace', 'replace', 'replace', 'replace', 'insert', 'cut'),
-});
+const EDGE_VALUES = [
+  [0],
+  [1],
+  [0, 0],
+  [255, 255],
+  ...[0, 1, 8, 2 ** 31 - 1, 2 ** 31, -1].map(n => be32(n)),
+];
 
-const mutationsOf = original =>
-  fc.array(edit, { minLength: 1, maxLength: 4 }).map(edits =>
-    edits.reduce((file, { place, data, kind }) => {
-      const at = place % (file.length || 1);
-      const rest = { replace: at + data.length, insert: at, cut: file.length }[kind];
-      return bytes(file.subarray(0, at), data, file.subarray(rest));
-    }, original),
-  );
+/** Gives the original with up to four seeded replacements, insertions or cuts for each run. */
+const mutationsOf = original => run => {
+  const dice = createHash('sha512').update(`${FUZZ_SEED} ${original.length} ${run}`).digest();
+  let file = original;
+  for (let edit = 0; edit <= dice[63] % 4; edit++) {
+    const [kind, value, length, ...random] = dice.subarray(12 * edit + 4, 12 * edit + 11);
+    const at = dice.readUInt32BE(12 * edit) % (file.length || 1);
+    const data = EDGE_VALUES[value % 20] ?? random.slice(length % 4);
+    const rest = [at, file.length][kind % 12] ?? at + data.length;
+    file = bytes(file.subarray(0, at), data, file.subarray(rest));
+  }
+  return file;
+};
+
+async function fuzz(mutation, check) {
+  for (let run = 0; run < Number(FUZZ_RUNS); run++) {
+    await check(mutation(run)).catch(cause => {
+      throw new Error(`Failed on ${mutation(run).toString('base64')}`, { cause });
+    });
+  }
+}
 
 const encoded = async format =>
   mutationsOf(await imageOf(TINY).withMetadata({ orientation: 7 }).toFormat(format).toBuffer());
@@ -65,11 +68,9 @@ const FILES = {
     mutationsOf(withChunk(await png(TINY), bytes(profileChunk(PROFILE), pngChunk('eXIf', EXIF)))),
   'PNG chunks under right checksums': async () => {
     const file = await png(TINY);
-    return fc
-      .tuple(mutationsOf(profileChunk(PROFILE).subarray(8, -4)), mutationsOf(EXIF))
-      .map(([profile, exif]) =>
-        withChunk(file, bytes(pngChunk('iCCP', profile), pngChunk('eXIf', exif))),
-      );
+    const [profile, exif] = [profileChunk(PROFILE).subarray(8, -4), EXIF].map(mutationsOf);
+    return run =>
+      withChunk(file, bytes(pngChunk('iCCP', profile(run)), pngChunk('eXIf', exif(run))));
   },
   WebP: () => encoded('webp'),
   GIF: () => encoded('gif'),
@@ -98,7 +99,7 @@ async function expectSoundProfile(data) {
 test.each(Object.keys(FILES))(
   'mangled %s gives a sound header or a PhotoError',
   async name => {
-    const property = fc.asyncProperty(await FILES[name](), async file => {
+    await fuzz(await FILES[name](), async file => {
       const header = await headerOf(file).catch(error =>
         error instanceof PhotoError ? undefined : Promise.reject(error),
       );
@@ -116,7 +117,6 @@ test.each(Object.keys(FILES))(
         await expectSoundProfile(header.profile);
       }
     });
-    await fc.assert(property, RUN);
   },
   600_000,
 );
@@ -126,7 +126,7 @@ test('a mangled profile gives a sound colour space or none', async () => {
     kTRC => icc('GRAY', { kTRC }),
   );
   const profiles = [PROFILE, ADOBE_RGB.profile, ...greys].map(mutationsOf);
-  await fc.assert(fc.asyncProperty(fc.oneof(...profiles), expectSoundProfile), RUN);
+  await fuzz(run => profiles[run % profiles.length](run), expectSoundProfile);
 }, 600_000);
 
 test.each([

@@ -1,11 +1,12 @@
 import { buf as crc32 } from 'crc-32';
 import { Unzlib } from 'fflate';
-import { joinBytes, unlessMalformed, type Bytes } from '../bytes';
+import { Bytes, joinBytes, unlessMalformed } from '../bytes';
 import { readMetadata } from '../exif';
 import type { Reading } from '../header';
 import { MAX_BLOCK, type Source } from '../source';
 
 const KEPT_CHUNKS = ['gAMA', 'cHRM', 'sRGB', 'cICP'];
+const TEXT_CHUNKS = ['iTXt', 'tEXt', 'zTXt'];
 const XMP_KEYWORD = 'XML:com.adobe.xmp\0';
 const LAST_CHUNK = '\0\0\0\0IEND\xaeB`\x82';
 const HAS_COLOUR = 2;
@@ -28,8 +29,7 @@ async function chunkAt(file: Source, at: number) {
 }
 
 /** In steps, since a small chunk can inflate to gigabytes. */
-function inflateProfile(body: Bytes) {
-  const packed = body.data.subarray(body.data.indexOf(0) + 2);
+function inflate(packed: Uint8Array) {
   const parts: Uint8Array[] = [];
   let length = 0;
   const inflater = new Unzlib(part => {
@@ -44,6 +44,15 @@ function inflateProfile(body: Bytes) {
     return undefined;
   }
   return length <= MAX_BLOCK ? joinBytes(parts) : undefined;
+}
+
+/** What follows a chunk's keyword and the byte that names its compression. */
+const packedIn = (body: Bytes) => body.data.subarray(body.data.indexOf(0) + 2);
+
+function xmpIn(chunk: Bytes) {
+  const body = bodyOf(chunk);
+  const text = chunk.has('zTXt', 4) ? inflate(packedIn(body)) : body.data;
+  return text && new Bytes(text);
 }
 
 /** Some programs write EXIF after the pixels. Looking from the end saves reading through those. */
@@ -78,7 +87,7 @@ export async function readPng(file: Source): Promise<Reading> {
       }
     } else if (type === 'eXIf') {
       exifChunk ??= chunk;
-    } else if (type === 'iTXt' && (await file.readUpTo(at + 8, 32)).has(XMP_KEYWORD)) {
+    } else if (TEXT_CHUNKS.includes(type) && (await file.readUpTo(at + 8, 32)).has(XMP_KEYWORD)) {
       xmp ??= await read();
     }
   }
@@ -93,8 +102,8 @@ export async function readPng(file: Source): Promise<Reading> {
     height: start.u32(12),
     depth: start.u8(16),
     model: start.u8(17) & HAS_COLOUR ? 'rgb' : 'grey',
-    ...(await readMetadata({ exif: exif && bodyOf(exif), xmp })),
-    profile: profileChunk && inflateProfile(bodyOf(profileChunk)),
+    ...(await readMetadata({ exif: exif && bodyOf(exif), xmp: xmp && xmpIn(xmp) })),
+    profile: profileChunk && inflate(packedIn(bodyOf(profileChunk))),
     colourTags,
     colourChunks: [...colourChunks.values()],
     exifOffsets: exif && exifChunk ? [exifChunk.at + 8] : [],

@@ -24,6 +24,7 @@ const TAGS = {
 };
 const MODELS: Record<number, ColourModel> = { 0: 'grey', 1: 'grey', 5: 'cmyk', 8: 'lab', 9: 'lab' };
 const SENSOR_PHOTOMETRICS = [32803, 34892];
+const DEPTHS = [1, 2, 4, 8, 16];
 const IS_THUMBNAIL = 1;
 const UNSIGNED = 1;
 
@@ -44,8 +45,11 @@ export async function readTiff(file: Source): Promise<Reading> {
     throw unsupported(RAW_PHOTO);
   }
   const depth = (await tags.number(TAGS.depth)) ?? 1;
-  if (depth > 16 || ((await tags.number(TAGS.sampleFormat)) ?? UNSIGNED) !== UNSIGNED) {
-    throw unsupported('a 32-bit, signed or floating-point TIFF');
+  if (!DEPTHS.includes(depth)) {
+    throw unsupported(`a ${depth}-bit TIFF`);
+  }
+  if (((await tags.number(TAGS.sampleFormat)) ?? UNSIGNED) !== UNSIGNED) {
+    throw unsupported('a signed or floating-point TIFF');
   }
   const lastOf = async (strips: number, tiles: number) =>
     (await tags.number(tags.has(tiles) ? tiles : strips, 'last')) ?? 0;
