@@ -1,4 +1,4 @@
-export { selectFaces } from './detect/selectFaces';
+export { overlap, selectFaces } from './detect/selectFaces';
 export { PhotoError, type PhotoErrorCode } from './photoError';
 export { DEFAULT_STRENGTH, MAX_STRENGTH } from './sharpen/strength';
 export type * from './types';

@@ -1,0 +1,84 @@
+import { createStore, del, get, set } from 'idb-keyval';
+import sampleUrl from '../../assets/sample.jpg';
+import { LibraryError, type PhotoLibrary } from './types';
+
+const SAMPLE_ID = 'sample';
+const THUMBNAIL_WIDTH = 480;
+
+function chooseFile() {
+  const input = Object.assign(document.createElement('input'), { type: 'file', accept: 'image/*' });
+  return new Promise<File | undefined>(resolve => {
+    input.onchange = input.oncancel = () => resolve(input.files?.[0]);
+    input.click();
+  });
+}
+
+async function shrink(photo: Blob) {
+  const options = { resizeWidth: THUMBNAIL_WIDTH, resizeQuality: 'medium' } as const;
+  const bitmap = await createImageBitmap(photo, options);
+  const canvas = new OffscreenCanvas(bitmap.width, bitmap.height);
+  canvas.getContext('bitmaprenderer')?.transferFromImageBitmap(bitmap);
+  return canvas.convertToBlob({ type: 'image/webp' });
+}
+
+/** Stands in for a phone's library: a page can't reopen a file, so picked photos are kept here. */
+export async function createBrowserLibrary(): Promise<PhotoLibrary> {
+  const shelf = createStore('stand-in-photo-library', 'photos');
+  // Loaded now, so that the sample also opens offline.
+  const sample = await (await fetch(sampleUrl)).blob();
+  const thumbnailKey = (assetId: string) => `thumbnail/${assetId}`;
+  const thumbnailUrls = new Map<string, string>();
+
+  async function find(assetId: string) {
+    const photo = assetId === SAMPLE_ID ? sample : await get<Blob>(assetId, shelf);
+    if (!photo) {
+      throw new LibraryError('unavailable');
+    }
+    return photo;
+  }
+
+  const open = async (assetId: string) => ({
+    assetId,
+    uri: URL.createObjectURL(await find(assetId)),
+  });
+
+  return {
+    savesTo: 'downloads',
+    async pick() {
+      const file = await chooseFile();
+      if (!file) {
+        return 'cancelled';
+      }
+      const assetId = `${file.name}/${file.size}/${file.lastModified}`;
+      // A Blob is stored as bytes, where a File may be stored as a path that can go stale.
+      await set(assetId, new Blob([file], { type: file.type }), shelf).catch(() => {
+        throw new LibraryError('pick-failed');
+      });
+      return { assetId, uri: URL.createObjectURL(file) };
+    },
+    pickSample: () => open(SAMPLE_ID),
+    listShared: async () => ({ photos: [] }),
+    open,
+    close: async uri => URL.revokeObjectURL(uri),
+    async thumbnail(assetId) {
+      const photo = await find(assetId);
+      if (!thumbnailUrls.has(assetId)) {
+        const small = (await get<Blob>(thumbnailKey(assetId), shelf)) ?? (await shrink(photo));
+        await set(thumbnailKey(assetId), small, shelf);
+        thumbnailUrls.set(assetId, URL.createObjectURL(small));
+      }
+      return thumbnailUrls.get(assetId)!;
+    },
+    async forget(assetId) {
+      URL.revokeObjectURL(thumbnailUrls.get(assetId) ?? '');
+      thumbnailUrls.delete(assetId);
+      await Promise.allSettled([del(assetId, shelf), del(thumbnailKey(assetId), shelf)]);
+    },
+    async save(pngUri) {
+      const name = `Likeness ${new Date().toISOString().slice(0, 19).replace(/[T:]/g, '-')}.png`;
+      Object.assign(document.createElement('a'), { href: pngUri, download: name }).click();
+      return name;
+    },
+    openSettings: async () => {},
+  };
+}

@@ -1,0 +1,18 @@
+import type { Engine } from 'likeness-engine';
+import type { Billing } from './billing/types';
+import type { Connectivity } from './connectivity';
+import type { FeedbackSender } from './feedback/types';
+import type { PhotoLibrary } from './photoLibrary/types';
+import type { KeyValueStore } from './storage/recordStore';
+
+export interface Services {
+  engine: Engine;
+  library: PhotoLibrary;
+  billing: Billing;
+  storage: KeyValueStore;
+  connectivity: Connectivity;
+  /** Null while no address is set. */
+  feedback: FeedbackSender | null;
+  deviceInfo: string;
+  vibrate(kind: 'tick' | 'success'): void;
+}
