@@ -1,0 +1,33 @@
+import React from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { space } from '../config/theme';
+import Screen from './Screen';
+
+interface Props {
+  header?: React.ReactNode;
+  children: React.ReactNode;
+}
+
+/** A screen whose content scrolls under a fixed header, clear of the keyboard. */
+const Page: React.FC<Props> = ({ header, children }) => (
+  <Screen>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={useSafeAreaInsets().top}
+      style={styles.fill}
+    >
+      {header}
+      <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+        {children}
+      </ScrollView>
+    </KeyboardAvoidingView>
+  </Screen>
+);
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: { flexGrow: 1, gap: space.large, padding: space.margin, paddingTop: space.small },
+});
+
+export default Page;

@@ -1,0 +1,107 @@
+import type { Photo } from 'likeness-engine';
+import React, { useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { text } from '../../config/text';
+import { space } from '../../config/theme';
+import { useFaceEditing } from '../../hooks/useFaceEditing';
+import { useTextScale } from '../../hooks/useTextScale';
+import type { Project } from '../../types/model';
+import AppText from '../AppText';
+import Chip from '../Chip';
+import PillButton from '../PillButton';
+import Prompt from '../Prompt';
+import TopBar from '../TopBar';
+import CompareChip from './CompareChip';
+import FaceStrip from './FaceStrip';
+import RestoreButton from './RestoreButton';
+import Sheet from './Sheet';
+import Stage from './Stage';
+import StrengthDial from './StrengthDial';
+
+/** The width that the three tools need for their labels at the usual text size. */
+const TOOLS_WIDTH = 350;
+
+interface Props {
+  photo: Photo;
+  project: Project;
+  onSave(): void;
+}
+
+const FaceEditor: React.FC<Props> = ({ photo, project, onSave }) => {
+  const { selected, isCloseUp, originalFaces, ...editing } = useFaceEditing(project);
+  const [isComparing, setIsComparing] = useState(false);
+  const [isSplit, setIsSplit] = useState(false);
+  const [isAskingForMissing, setIsAskingForMissing] = useState(false);
+  const iconOnly = useWindowDimensions().width < TOOLS_WIDTH * useTextScale();
+  const { faces } = project;
+  const shared = { photo, faces, originalFaces, onSelect: editing.select };
+
+  return (
+    <>
+      <TopBar title={text.editor.faceOf(selected.index, faces.length)} />
+      <Stage
+        {...shared}
+        selected={selected}
+        isCloseUp={isCloseUp}
+        showing={isComparing ? 'original' : isSplit ? 'split' : 'sharpened'}
+      />
+      <View style={styles.tools}>
+        <Chip
+          icon={isCloseUp ? 'image' : 'magnifying-glass-plus'}
+          label={isCloseUp ? text.editor.wholePhoto : text.editor.closeUp}
+          iconOnly={iconOnly}
+          onPress={editing.toggleCloseUp}
+        />
+        <CompareChip isOn={isComparing} iconOnly={iconOnly} onChange={setIsComparing} />
+        <Chip
+          role="switch"
+          aria-checked={isSplit}
+          icon="table-columns"
+          label={text.editor.split}
+          isOn={isSplit}
+          iconOnly={iconOnly}
+          onPress={() => setIsSplit(!isSplit)}
+        />
+      </View>
+      <Sheet footer={<PillButton label={text.editor.save} onPress={onSave} />}>
+        {photo.notices.map(notice => (
+          <AppText key={notice} variant="small" tone="caution">
+            {text.editor.notices[notice]}
+          </AppText>
+        ))}
+        <FaceStrip {...shared} selectedIndex={selected.index} />
+        <StrengthDial face={selected} onChange={editing.setStrength} />
+        <View style={styles.actions}>
+          <RestoreButton onPress={editing.restore} />
+          <PillButton
+            kind="link"
+            label={text.editor.missing}
+            style={styles.link}
+            onPress={() => setIsAskingForMissing(true)}
+          />
+        </View>
+      </Sheet>
+      {isAskingForMissing && (
+        <Prompt
+          title={text.editor.missing}
+          body={text.editor.missingBody}
+          onDismiss={() => setIsAskingForMissing(false)}
+        />
+      )}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  tools: { flexDirection: 'row', justifyContent: 'center', gap: space.small, padding: space.small },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.tight,
+  },
+  link: { maxWidth: '100%' },
+});
+
+export default FaceEditor;

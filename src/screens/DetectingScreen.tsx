@@ -1,0 +1,59 @@
+import React from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import AppText from '../components/AppText';
+import { showBriefly } from '../components/BriefNotices';
+import Message from '../components/Message';
+import Page from '../components/Page';
+import PillButton from '../components/PillButton';
+import ProgressBar from '../components/ProgressBar';
+import { text } from '../config/text';
+import { palette, space } from '../config/theme';
+import { useOpenPhoto } from '../hooks/useOpenPhoto';
+import { useProjectOpening } from '../hooks/useProjectOpening';
+import { useServices } from '../hooks/useServices';
+import type { ScreenProps } from '../types/navigation';
+
+const DetectingScreen: React.FC<ScreenProps<'Detecting'>> = ({ navigation, route }) => {
+  const { library } = useServices();
+  const [, setPhoto] = useOpenPhoto();
+  const { progress, problem } = useProjectOpening(route.params, opened => {
+    setPhoto(opened.photo);
+    navigation.replace('Editor', { projectId: opened.projectId });
+    if (opened.wasEdited) {
+      showBriefly(text.detecting.edited);
+    }
+  });
+  const handleLeave = () => navigation.popToTop();
+
+  if (problem) {
+    return (
+      <Page>
+        <Message icon="circle-question" title={problem.title} body={problem.body} />
+        {problem.needsSettings && (
+          <PillButton kind="plain" label={text.openSettings} onPress={library.openSettings} />
+        )}
+        <PillButton label={text.backHome} onPress={handleLeave} />
+      </Page>
+    );
+  }
+
+  const step = progress === undefined ? text.detecting.opening : text.detecting.searching;
+  return (
+    <Page>
+      <View style={styles.working}>
+        <ActivityIndicator size="large" color={palette.accent} aria-hidden />
+        <AppText variant="title" aria-live="polite" centred>
+          {step}
+        </AppText>
+        <ProgressBar label={step} share={progress ?? 0} />
+      </View>
+      <PillButton kind="plain" label={text.cancel} onPress={handleLeave} />
+    </Page>
+  );
+};
+
+const styles = StyleSheet.create({
+  working: { flexGrow: 1, justifyContent: 'center', gap: space.margin, padding: space.section },
+});
+
+export default DetectingScreen;

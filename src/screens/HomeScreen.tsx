@@ -1,0 +1,134 @@
+import React, { useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import AppText from '../components/AppText';
+import Card from '../components/Card';
+import Chip from '../components/Chip';
+import Message from '../components/Message';
+import PillButton from '../components/PillButton';
+import ProblemPrompt from '../components/ProblemPrompt';
+import ProjectCard from '../components/ProjectCard';
+import Prompt from '../components/Prompt';
+import Screen from '../components/Screen';
+import { text } from '../config/text';
+import { space } from '../config/theme';
+import { usePhotoPicker } from '../hooks/usePhotoPicker';
+import { useTextScale } from '../hooks/useTextScale';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { selectIsPro, selectRecentProjects, selectSavesLeft } from '../store/selectors';
+import { removeProject } from '../store/thunks/projects';
+import type { Project } from '../types/model';
+import type { ScreenProps } from '../types/navigation';
+
+const GUTTER = space.medium / 2;
+
+const HomeScreen: React.FC<ScreenProps<'Home'>> = ({ navigation }) => {
+  const dispatch = useAppDispatch();
+  const projects = useAppSelector(selectRecentProjects);
+  const isPro = useAppSelector(selectIsPro);
+  const savesLeft = useAppSelector(selectSavesLeft);
+  const { choosePhoto, chooseSample, problem, dismissProblem } = usePhotoPicker(navigation);
+  const [removing, setRemoving] = useState<Project>();
+  const columns = useTextScale() > 1.5 ? 1 : 2;
+  const chooseButton = <PillButton icon="images" label={text.home.choose} onPress={choosePhoto} />;
+
+  const entry = (
+    <View style={styles.entry}>
+      <Card>
+        <AppText variant="title">{text.home.headline}</AppText>
+        <AppText tone="inkSoft">{text.home.promise}</AppText>
+        {projects.length > 0 && chooseButton}
+      </Card>
+      {projects.length > 0 && (
+        <AppText variant="title" role="heading">
+          {text.home.recent}
+        </AppText>
+      )}
+    </View>
+  );
+
+  const empty = (
+    <Message icon="image-portrait" title={text.home.emptyTitle} body={text.home.emptyHint}>
+      {chooseButton}
+      {chooseSample && (
+        <>
+          <PillButton kind="plain" label={text.home.sample} onPress={chooseSample} />
+          <AppText variant="small" tone="inkQuiet" centred>
+            {text.home.sampleCredit}
+          </AppText>
+        </>
+      )}
+    </Message>
+  );
+
+  return (
+    <Screen>
+      <View style={styles.header}>
+        <View style={styles.brand}>
+          <AppText variant="brand" role="heading">
+            {text.appName}
+          </AppText>
+          <Chip
+            icon={isPro ? 'crown' : undefined}
+            label={isPro ? text.pro.name : text.savesLeft(savesLeft)}
+            onPress={() => navigation.navigate('Pro')}
+          />
+        </View>
+        <Chip
+          iconOnly
+          icon="gear"
+          label={text.settings.title}
+          onPress={() => navigation.navigate('Settings')}
+        />
+      </View>
+      <FlatList
+        key={columns}
+        data={projects}
+        numColumns={columns}
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={entry}
+        ListEmptyComponent={empty}
+        renderItem={({ item }) => (
+          <View style={[styles.cell, { width: `${100 / columns}%` }]}>
+            <ProjectCard
+              project={item}
+              onOpen={() => navigation.navigate('Detecting', { assetId: item.sourceAssetId })}
+              onRemove={() => setRemoving(item)}
+            />
+          </View>
+        )}
+      />
+      {problem && <ProblemPrompt problem={problem} onDismiss={dismissProblem} />}
+      {removing && (
+        <Prompt
+          title={text.home.removeTitle}
+          body={text.home.removeBody}
+          action={{ label: text.home.remove, onPress: () => dispatch(removeProject(removing)) }}
+          onDismiss={() => setRemoving(undefined)}
+        />
+      )}
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: space.small,
+    paddingHorizontal: space.margin,
+    paddingVertical: space.medium,
+  },
+  brand: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.tight,
+  },
+  list: { flexGrow: 1, paddingHorizontal: space.margin - GUTTER, paddingBottom: space.margin },
+  entry: { gap: space.margin, margin: GUTTER },
+  cell: { padding: GUTTER },
+});
+
+export default HomeScreen;
