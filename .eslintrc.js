@@ -1,7 +1,7 @@
 module.exports = {
   root: true,
   extends: '@react-native',
-  ignorePatterns: ['dist/', 'android/', 'ios/', 'engine/generated/', 'test-results/'],
+  ignorePatterns: ['dist/', 'dist-test/', 'android/', 'ios/', 'engine/generated/', 'test-results/'],
   rules: {
     'no-console': 'error',
     'no-void': 'off',

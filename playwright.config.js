@@ -1,0 +1,17 @@
+const { defineConfig } = require('@playwright/test');
+const { chromiumOptions, PHONE } = require('./tests/browser/support/chromium');
+const { APP_PORT } = require('./tests/browser/support/ports');
+
+const vite = 'web --mode test --config tests/browser/support/vite.config.mjs';
+
+module.exports = defineConfig({
+  testDir: 'tests/browser',
+  timeout: 120_000,
+  expect: { timeout: 30_000 },
+  fullyParallel: true,
+  workers: 2,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  use: { ...PHONE, baseURL: `http://127.0.0.1:${APP_PORT}`, launchOptions: chromiumOptions() },
+  webServer: { command: `vite build ${vite} && vite preview ${vite}`, port: APP_PORT },
+});

@@ -1,0 +1,108 @@
+import { readFileSync } from 'node:fs';
+import { test as base, expect } from '@playwright/test';
+
+/** What a user does and sees. */
+export function drive(page) {
+  const button = name => page.getByRole('button', { name, exact: typeof name === 'string' });
+  const thumbnail = index => page.getByRole('radio', { name: new RegExp(`^Face ${index},`) });
+  const picture = name => page.getByTestId(name).locator('img');
+  const app = {
+    page,
+    button,
+    thumbnail,
+    thumbnails: page.getByRole('radio', { name: /^Face/ }),
+    dial: page.getByRole('slider', { name: /^Strength/ }),
+    picture,
+    tap: name => button(name).click(),
+    text: words => page.getByText(words).filter({ visible: true }),
+
+    async start() {
+      await page.goto('/');
+      await expect(button('Choose photo')).toBeVisible();
+    },
+
+    /** Takes a path, or a name, type and buffer. */
+    async choose(file) {
+      const chooser = page.waitForEvent('filechooser');
+      await app.tap('Choose photo');
+      await (await chooser).setFiles(file);
+    },
+
+    async edit(file) {
+      await app.choose(file);
+      await expect(picture('sharpened')).toBeAttached();
+    },
+
+    /** Where a finger goes for a strength. */
+    async dialPoint(strength) {
+      await app.dial.scrollIntoViewIfNeeded();
+      const { x, y, width, height } = await app.dial.boundingBox();
+      const thumb = 20;
+      return [x + thumb / 2 + ((width - thumb) * strength) / 100, y + height / 2];
+    },
+
+    async setStrength(index, strength) {
+      await thumbnail(index).click();
+      await page.mouse.click(...(await app.dialPoint(strength)));
+      await expect(thumbnail(index)).toHaveAccessibleName(`Face ${index}, strength ${strength}`);
+    },
+
+    /** Saves from the Editor, and returns the downloaded file's bytes. */
+    async save() {
+      await app.tap('Save');
+      const download = page.waitForEvent('download');
+      await app.tap(/^Save (photo|anyway)$/);
+      await expect(page.getByRole('heading', { name: 'Saved' })).toBeVisible();
+      return readFileSync(await (await download).path());
+    },
+
+    /** The bytes of the picture on show: `sharpened` or `original`. */
+    async shown(name) {
+      const bytes = await picture(name).evaluate(async image =>
+        new Uint8Array(await (await fetch(image.src)).arrayBuffer()).toBase64(),
+      );
+      return Buffer.from(bytes, 'base64');
+    },
+
+    /** Runs a request on one of the page's databases. */
+    database: (name, table, method, ...values) =>
+      page.evaluate(
+        async call => {
+          const done = request =>
+            new Promise(resolve => (request.onsuccess = () => resolve(request.result)));
+          const database = await done(indexedDB.open(call.name));
+          const store = database.transaction(call.table, 'readwrite').objectStore(call.table);
+          return done(store[call.method](...call.values)).finally(() => database.close());
+        },
+        { name, table, method, values },
+      ),
+
+    async stored() {
+      const texts = await app.database('likeness', 'entries', 'getAll');
+      return texts.map(record => JSON.parse(record).data);
+    },
+
+    storedFaces: async () => (await app.stored()).find(record => record.faces)?.faces,
+  };
+  return app;
+}
+
+/** Gives each test the started app, and fails it on a page error or a request to another origin. */
+export const test = base.extend({
+  allowedOrigins: [[], { option: true }],
+  app: async ({ page, context, baseURL, allowedOrigins }, use) => {
+    const faults = [];
+    context.on('request', request => {
+      if (![baseURL, ...allowedOrigins].includes(new URL(request.url()).origin)) {
+        faults.push(`request to ${request.url().slice(0, 100)}`);
+      }
+    });
+    page.on('pageerror', error => faults.push(error.message));
+    const app = drive(page);
+    await app.start();
+    await use(app);
+    expect(faults).toEqual([]);
+  },
+});
+
+export { expect };
