@@ -6,6 +6,8 @@ import sharp from 'sharp';
 import { createNodeEngine } from '../../engine/src/hosts/node';
 import { fixture } from '../support/fixtures';
 import { scratchFolder } from '../support/scratch';
+import { makeVariant, VARIANTS } from '../support/variants';
+import { cleanPixels } from '../support/variants/pictures';
 import { buildPhone } from './support/jsiRuntime';
 import { BUILD_TIMEOUT } from './support/toolchain';
 import { wholeJob } from './support/wholeJob';
@@ -70,6 +72,24 @@ describe('the engine as a Turbo Module, under JSI and sanitizers', () => {
     expect(phone.progress).toEqual([...phone.progress].sort((a, b) => a - b));
     expect(phone.progress.at(-1)).toBe(1);
     expect(readdirSync(phone.temporaryFolder)).toHaveLength(2);
+  });
+
+  test('opens JPEGs and PNGs as people have them to the same pixels as Node', async () => {
+    const [clean, node] = [await cleanPixels(), await createNodeEngine({ folder })];
+    const variants = VARIANTS.filter(({ name }) => !/\.(avif|bmp|gif|tif|webp)$/.test(name));
+    const [uris, expected] = [[], {}];
+    for (const variant of variants) {
+      const path = join(folder, variant.name);
+      writeFileSync(path, (await makeVariant(variant, clean)).file);
+      uris.push(uriOf(path));
+      expected[variant.name] = (await node.open(path)).fingerprint;
+    }
+    const { error, fingerprints, temporaryFolder } = await onPhone('fingerprintEach', { uris });
+    expect(error).toBeUndefined();
+    expect(Object.fromEntries(variants.map(({ name }, at) => [name, fingerprints[at]]))).toEqual(
+      expected,
+    );
+    expect(readdirSync(temporaryFolder)).toEqual([]);
   });
 
   test('finishes work under way on a released photo, and removes only its own files', async () => {

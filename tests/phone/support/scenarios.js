@@ -21,6 +21,16 @@ export async function saveUnchanged({ uri }) {
   return { notices: photo.notices, saved: (await photo.render([])).uri };
 }
 
+export async function fingerprintEach({ uris }) {
+  const fingerprints = [];
+  for (const uri of uris) {
+    const photo = await engine.open(uri);
+    fingerprints.push(photo.fingerprint);
+    photo.release();
+  }
+  return { fingerprints };
+}
+
 export const openEach = async ({ uris }) => ({
   failures: await Promise.all(uris.map(uri => failureOf(engine.open(uri)))),
 });
