@@ -1,5 +1,6 @@
 // A decoder at its least helpful: it converts any profile to sRGB, and hides damage. It prints the
 // size as two 32-bit numbers and then, unless asked for `size` only, RGBA at the given long edge.
+const { readFileSync } = require('node:fs');
 const sharp = require('sharp');
 
 const writeSize = ({ width, height }) =>
@@ -13,7 +14,7 @@ function premultiply(rgba) {
 }
 
 async function main(request) {
-  const image = sharp(process.env.PHONE_PHOTO, { failOn: 'none' });
+  const image = sharp(readFileSync(process.env.PHONE_PHOTO), { failOn: 'none' });
   if (request === 'size') {
     return writeSize(await image.metadata());
   }
