@@ -1,14 +1,15 @@
 import { open, readFile, stat } from 'node:fs/promises';
-import { totalmem } from 'node:os';
 import sharp from 'sharp';
 import type { DecodeRequest, HostInput } from '../host';
 import { keepsItsColourSpace, type Format } from '../open/header';
 import { unsupported } from '../open/refusals';
 import { hostFailure } from '../photoError';
+import { freeMemory } from './nodeMemory';
 import type { WasmCore } from './wasmCore';
 
 const FORMATS: Format[] = ['JPEG', 'PNG', 'WebP', 'TIFF', 'GIF', 'AVIF'];
-const OUT_OF_MEMORY = /memory|alloc/i;
+// A thread that can't start has found no room for its stack.
+const OUT_OF_MEMORY = /memory|alloc|thread/i;
 
 // Its cache would hold on to decoded photos, and answer for a file that has since changed.
 sharp.cache(false);
@@ -48,10 +49,7 @@ async function decodePixels({ uri, header, longEdge }: DecodeRequest) {
 
 export const nodeInput = (core: WasmCore): HostInput => ({
   formats: async () => FORMATS,
-
-  // Only Linux counts its file cache as available, and it alone ends a process that takes too much.
-  freeMemory: async () =>
-    process.platform === 'linux' ? process.availableMemory() : totalmem() / 2,
+  freeMemory,
 
   async fileSize(uri) {
     const file = await stat(uri).catch(fileFailure);
