@@ -37,7 +37,9 @@ export function readModel(): Tensor[] {
   }
   function vector(table: number, index: number) {
     const at = field(table, index);
-    return at ? { start: file.__vector(at), length: file.__vector_len(at) } : { start: 0, length: 0 };
+    return at
+      ? { start: file.__vector(at), length: file.__vector_len(at) }
+      : { start: 0, length: 0 };
   }
   function list(table: number, index: number, read: (at: number) => number) {
     const { start, length } = vector(table, index);

@@ -14,7 +14,9 @@ export const channelsOf = (tensor: Tensor) => tensor.shape[3];
 export const sideOf = (tensor: Tensor) => tensor.shape[1];
 
 const range = (length: number, from = 0) => Array.from({ length }, (_, index) => from + index);
-const constant = (operation: Tensor, input: number) => [...operation.inputs[input].inputs[0].halves];
+const constant = (operation: Tensor, input: number) => [
+  ...operation.inputs[input].inputs[0].halves,
+];
 
 function sourceOf(tensor: Tensor, kind: Tensor['kind']) {
   if (tensor.kind !== kind) {

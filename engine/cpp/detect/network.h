@@ -17,10 +17,10 @@ class Network {
   Tensor input() { return tensor(model_.layers.front().input); }
   void run();
   // For each cell that outscores its neighbours and `floor`, appends the score's logit, then the
-  // box's centre and size and six landmarks, in the window's pixels.
+  // box's centre and size and the two eyes, in the window's pixels.
   void readPeaks(float floor, std::vector<double>& peaks);
 
-  static constexpr int kPeakValues = 17;
+  static constexpr int kPeakValues = 9;
 
  private:
   Tensor tensor(const Place& place);

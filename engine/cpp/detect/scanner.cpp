@@ -1,6 +1,7 @@
 #include "detect/scanner.h"
 
 #include "detect/network.h"
+#include "detect/texture.h"
 #include "detect/tone.h"
 #include "detect/window.h"
 
@@ -44,6 +45,18 @@ Answer Scanner::scan(Request request) const {
   return answer;
 }
 
-Answer Scanner::measure(Request) const { return std::vector<double>(); }
+Answer Scanner::measure(Request request) const {
+  std::vector<double> answer;
+  for (; request.size() >= kWindowValues; request = request.subspan(kWindowValues)) {
+    const detect::Window window = readWindow(request);
+    detect::Tensor image{nullptr, window.width, window.height, 3};
+    Buffer<float> memory(image.size());
+    image.memory = memory.data();
+    if (!memory || !drawWindow(pixels_, window, image)) return std::nullopt;
+    const auto [shading, outline, colour] = detect::measureTexture(image);
+    answer.insert(answer.end(), {shading, outline, colour});
+  }
+  return answer;
+}
 
 }  // namespace likeness

@@ -1,12 +1,14 @@
 // The layouts that cpp/detect/scanner.cpp reads and writes.
 import type { Size } from '../types';
 
+export const QUARTER_TURN = Math.PI / 2;
+
 export interface Point {
   x: number;
   y: number;
 }
 
-/** A rectangle of the photo as the network is shown it. Its sides are multiples of 32. */
+/** A rectangle of the photo as it is drawn. For the network, its sides are multiples of 32. */
 export interface Window extends Size {
   /** In photo pixels. */
   centre: Point;
@@ -38,11 +40,10 @@ export interface Sighting extends Point {
   /** The head's clockwise tilt, in radians. */
   angle: number;
   score: number;
-  /** Eyes, nose, mouth and ears. */
-  landmarks: Point[];
 }
 
-const PEAK_VALUES = 17;
+/** The score's logit, the box's centre and size, and the two eyes. */
+const PEAK_VALUES = 9;
 
 function axes({ step, angle, isMirrored }: Window) {
   const [cos, sin] = [step * Math.cos(angle), step * Math.sin(angle)];
@@ -64,20 +65,14 @@ export function packLooks(looks: Look[]): ArrayBuffer {
 
 function readSighting(window: Window, peak: Float64Array): Sighting {
   const [acrossX, acrossY, downX, downY] = axes(window);
-  const point = (at: number) => {
-    const [u, v] = [peak[at] - window.width / 2, peak[at + 1] - window.height / 2];
-    return {
-      x: window.centre.x + u * acrossX + v * downX,
-      y: window.centre.y + u * acrossY + v * downY,
-    };
-  };
+  const [u, v] = [peak[1] - window.width / 2, peak[2] - window.height / 2];
   const tilt = Math.atan2(peak[8] - peak[6], peak[7] - peak[5]);
   return {
-    ...point(1),
+    x: window.centre.x + u * acrossX + v * downX,
+    y: window.centre.y + u * acrossY + v * downY,
     size: ((peak[3] + peak[4]) / 2) * window.step,
     angle: window.angle + (window.isMirrored ? -tilt : tilt),
     score: 1 / (1 + Math.exp(-peak[0])),
-    landmarks: [5, 7, 9, 11, 13, 15].map(point),
   };
 }
 
@@ -90,4 +85,22 @@ export function readSightings(looks: Look[], answer: ArrayBuffer): Sighting[][] 
       readSighting(window, values.subarray(at, (at += PEAK_VALUES))),
     ),
   );
+}
+
+export const packWindows = (windows: Window[]): ArrayBuffer =>
+  Float64Array.from(windows.flatMap(windowValues)).buffer;
+
+/** See cpp/detect/texture.h. */
+export interface Texture {
+  shading: number;
+  outline: number;
+  colour: number;
+}
+
+export function readTextures(answer: ArrayBuffer): Texture[] {
+  const values = new Float64Array(answer);
+  return Array.from({ length: values.length / 3 }, (_, index) => {
+    const [shading, outline, colour] = values.subarray(3 * index);
+    return { shading, outline, colour };
+  });
 }

@@ -1,53 +1,56 @@
 import type { EngineHost } from '../host';
 import type { LoadedPhoto } from '../open/loadPhoto';
-import { PhotoError } from '../photoError';
 import type { Detection, SearchOptions } from '../types';
-import { packLooks, readSightings, type Sighting } from './requests';
+import { isArtwork } from './artwork';
+import { faceBox } from './faceBox';
+import { createLooker } from './looking';
+import { QUARTER_TURN } from './requests';
+import { createSurvey, type Survey } from './survey';
 
-const TILE = 512;
-const MARGIN = 48;
-const TINTED = { reach: 48, level: 0, contrast: 0.45, tint: 1 };
+/** The model also sees faces that are upside down, but seldom this surely. */
+const CONVINCING = 0.82;
+/** Three more turns are three more chances of a false face, so a turned print needs this. */
+const CONVINCING_TURNED = 0.68;
 
-function spans(length: number) {
-  const count = Math.max(1, Math.ceil((length - MARGIN) / (TILE - MARGIN)));
-  const size = Math.ceil((length + (count - 1) * MARGIN) / count / 32) * 32;
-  return Array.from({ length: count }, (_, index) => ({
-    size,
-    centre: count === 1 ? length / 2 : size / 2 + (index * (length - size)) / (count - 1),
-  }));
-}
+/** The scores of the faces that stand the way that the survey looks. */
+const standingScores = ({ faces, turn }: Survey) =>
+  faces()
+    .filter(({ angle }) => Math.cos(angle - turn * QUARTER_TURN) > Math.SQRT1_2)
+    .map(({ score }) => score);
+
+const hasFaceOf = (least: number, survey: Survey) =>
+  standingScores(survey).some(score => score >= least);
+
+const evidence = (survey: Survey) =>
+  standingScores(survey).reduce((sum, score) => sum + score ** 6, 0);
 
 export async function searchPhoto(
   host: EngineHost,
   photo: LoadedPhoto,
   { signal, onProgress }: SearchOptions,
 ): Promise<Detection[]> {
-  const longEdge = Math.max(photo.width, photo.height);
-  const looks = [];
-  for (let step = Math.max(0.5, longEdge / 1100); step < longEdge / 64; step *= 2) {
-    for (const row of spans(photo.height / step)) {
-      for (const column of spans(photo.width / step)) {
-        const centre = { x: column.centre * step, y: row.centre * step };
-        const window = { width: column.size, height: row.size, centre, step, angle: 0 };
-        looks.push({ window, tone: TINTED, floor: 0.5 });
+  const look = createLooker(host, photo.handle, signal);
+  let done = 0;
+  // How many stages a search needs shows only as it goes, so each takes a share of what is left.
+  const stage = (shareOfRest: number) => {
+    const [start, length] = [done, (1 - done) * shareOfRest];
+    done += length;
+    return (share: number) => onProgress?.(start + length * share);
+  };
+
+  let chosen = createSurvey(look, photo, 0);
+  await chosen.overview(stage(0.25));
+  if (!hasFaceOf(CONVINCING, chosen)) {
+    for (const turn of [1, 3, 2]) {
+      const turned = createSurvey(look, photo, turn);
+      await turned.overview(stage(0.12));
+      if (hasFaceOf(CONVINCING_TURNED, turned) && evidence(turned) > evidence(chosen)) {
+        chosen = turned;
       }
     }
   }
-  const seen: Sighting[] = [];
-  for (const [done, look] of looks.entries()) {
-    if (signal?.aborted) {
-      throw new PhotoError('cancelled');
-    }
-    seen.push(...readSightings([look], await host.scan(photo.handle, packLooks([look])))[0]);
-    onProgress?.((done + 1) / looks.length);
-  }
-  return seen.map(({ x, y, size, score }) => ({
-    box: {
-      x: (x - 0.47 * size) / photo.width,
-      y: (y - 0.7 * size) / photo.height,
-      w: (0.94 * size) / photo.width,
-      h: (1.2 * size) / photo.height,
-    },
-    confidence: score,
-  }));
+  await chosen.refine(stage(0.99));
+  const faces = (await isArtwork(host, photo.handle, chosen.faces())) ? [] : chosen.faces();
+  onProgress?.(1);
+  return faces.map(face => ({ box: faceBox(face, photo), confidence: face.score }));
 }
