@@ -10,8 +10,14 @@ const HERMES_BYTECODE_MAGIC = 'c61fbc03c103191f';
 const NOT_FOR_PHONES =
   /\.web\.[jt]sx?$|^(tests|web|server|scripts)\/|^engine\/src\/hosts\/(?!phone)/;
 
-/** Library code that names a missing API on a path that the app never takes. */
-const UNREACHED = [];
+const HARMLESS = [
+  // The library defines it itself.
+  /@react-navigation\/.*: REACT_NAVIGATION_DEVTOOLS$/,
+  // Only in the fetch adapter, and React Native gets the XMLHttpRequest one.
+  /\/axios\/.*: ReadableStream$/,
+  // Only in the asynchronous calls, and the engine uses the synchronous ones.
+  /\/fflate\/.*: (Worker|postMessage)$/,
+];
 
 function hermesc(...args) {
   const program = join(ROOT, 'node_modules/hermes-compiler/hermesc/linux64-bin/hermesc');
@@ -55,7 +61,9 @@ describe.each(['ios', 'android'])('the release bundle for %s', platform => {
   });
 
   test('holds the real engine, photo library and billing, and no stand-in', () => {
-    const sources = map.sources.map(source => relative(ROOT, source));
+    const sources = map.sections
+      .flatMap(section => section.map.sources)
+      .map(source => relative(ROOT, source));
     expect(sources).toEqual(
       expect.arrayContaining([
         'engine/specs/NativeLikenessEngine.ts',
@@ -77,7 +85,7 @@ describe.each(['ios', 'android'])('the release bundle for %s', platform => {
       })
       // React Native's own modules use the globals that its runtime installs.
       .filter(use => !/^node_modules\/(react-native|@react-native|metro-runtime)\/|^\.\./.test(use))
-      .filter(use => !UNREACHED.some(pattern => pattern.test(use)));
+      .filter(use => !HARMLESS.some(pattern => pattern.test(use)));
     expect([...new Set(uses)]).toEqual([]);
   });
 });

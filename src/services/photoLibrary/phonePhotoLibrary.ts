@@ -1,6 +1,6 @@
 import { CameraRoll } from '@react-native-camera-roll/camera-roll';
 import { Linking, Platform } from 'react-native';
-import { launchImageLibrary } from 'react-native-image-picker';
+import { launchImageLibrary, type ImagePickerResponse } from 'react-native-image-picker';
 import assets from '../../../specs/NativePhotoLibrary';
 import { requireAddAccess, requireReadAccess } from './phoneAccess';
 import {
@@ -12,6 +12,7 @@ import {
 } from './types';
 
 const SHARED_PAGE_SIZE = 60;
+const PICKER_CLOSING_MS = 600;
 const IOS_REFUSALS = ['E_PHOTO_LIBRARY_AUTH_DENIED', 'E_PHOTO_LIBRARY_AUTH_RESTRICTED'];
 /** Named in the URIs that Android's picker gives for photos stored on the phone itself. */
 const ANDROID_LOCAL_PROVIDER = '/com.android.providers.media.photopicker/';
@@ -39,6 +40,20 @@ async function copyOut(assetId: string, ifGone: LibraryErrorCode): Promise<Libra
   }
 }
 
+async function takePicked(response: ImagePickerResponse, androidResult: Promise<string | null>) {
+  if (response.errorCode) {
+    throw new LibraryError(response.errorCode === 'permission' ? 'access-denied' : 'pick-failed');
+  }
+  const assetId = Platform.OS === 'ios' ? response.assets?.[0]?.id : await androidResult;
+  if (!assetId) {
+    throw new LibraryError('pick-failed');
+  }
+  const photo = await copyOut(assetId, 'pick-failed');
+  // Some phones refuse a lasting grant. The photo can still be edited and saved now.
+  await assets.keepAccess(assetId).catch(ignore);
+  return photo;
+}
+
 async function pick(): Promise<PickResult> {
   // The system picker would show every photo, and give no id for those that are not shared.
   if ((await requireReadAccess({ mayAsk: true })) === 'limited') {
@@ -58,17 +73,11 @@ async function pick(): Promise<PickResult> {
   if (response.didCancel) {
     return 'cancelled';
   }
-  if (response.errorCode) {
-    throw new LibraryError(response.errorCode === 'permission' ? 'access-denied' : 'pick-failed');
-  }
-  const assetId = isIos ? response.assets?.[0]?.id : await androidResult;
-  if (!assetId) {
-    throw new LibraryError('pick-failed');
-  }
-  const photo = await copyOut(assetId, 'pick-failed');
-  // Some phones refuse a lasting grant. The photo can still be edited and saved now.
-  await assets.keepAccess(assetId).catch(ignore);
-  return photo;
+  return takePicked(response, androidResult).catch(async error => {
+    // The answer comes while the picker still slides away, and iOS drops a prompt shown then.
+    await new Promise<void>(resolve => setTimeout(resolve, isIos ? PICKER_CLOSING_MS : 0));
+    throw error;
+  });
 }
 
 async function listShared(after?: string) {

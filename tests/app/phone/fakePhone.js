@@ -32,6 +32,8 @@ export function resetPhone(system, version = system === 'ios' ? '18.0' : 34) {
     isFull: false,
     copies: new Map(),
     saved: [],
+    storage: new Map(),
+    vibrations: [],
   });
   PermissionsAndroid.request = async permission => ask('addAccess', permission);
 }

@@ -13,9 +13,9 @@ const HERMES_GLOBALS = words(`
 
 const REACT_NATIVE_GLOBALS = words(`
   AbortController AbortSignal Blob File FileReader FormData Headers Request Response URL
-  URLSearchParams WebSocket XMLHttpRequest __DEV__ cancelAnimationFrame clearImmediate
+  URLSearchParams WebSocket XMLHttpRequest __DEV__ __d __r cancelAnimationFrame clearImmediate
   clearInterval clearTimeout console fetch global navigator performance process queueMicrotask
-  requestAnimationFrame self setImmediate setInterval setTimeout window`);
+  requestAnimationFrame requestIdleCallback cancelIdleCallback self setImmediate setInterval setTimeout window`);
 
 /** Methods that Node and Chromium have, and that Hermes or React Native's polyfills may not. */
 const MISSING_METHODS = words(`
