@@ -16,7 +16,9 @@ export function showBriefly(notice: string) {
 const config = {
   info: ({ text1 }: { text1?: string }) => (
     <Card role="alert" style={styles.notice}>
-      <AppText>{text1}</AppText>
+      <AppText variant="strong" tone="inkOnAccent">
+        {text1}
+      </AppText>
     </Card>
   ),
 };
@@ -34,7 +36,7 @@ const BriefNotices: React.FC = () => {
 };
 
 const styles = StyleSheet.create({
-  notice: { marginHorizontal: space.margin, backgroundColor: palette.control },
+  notice: { marginHorizontal: space.margin, backgroundColor: palette.ink },
 });
 
 export default BriefNotices;

@@ -1,7 +1,7 @@
 import React, { useEffect, useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { text } from '../config/text';
-import { palette, radius, space } from '../config/theme';
+import { palette, radius, space, TOUCH_TARGET } from '../config/theme';
 import { useForegroundCount } from '../hooks/useForegroundCount';
 import { useServices } from '../hooks/useServices';
 import type { Project } from '../types/model';
@@ -71,8 +71,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     backgroundColor: palette.control,
   },
-  caption: { padding: space.medium },
-  remove: { position: 'absolute', top: 6, right: 6, backgroundColor: palette.scrim },
+  caption: { padding: space.medium, paddingRight: TOUCH_TARGET },
+  remove: { position: 'absolute', bottom: space.medium, right: 0, backgroundColor: palette.raised },
 });
 
 export default ProjectCard;

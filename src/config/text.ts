@@ -60,7 +60,8 @@ export const text = {
     promise: 'Sharpens faces only. Colours stay as they are, and photos stay on this device.',
     choose: 'Choose photo',
     sample: 'Try a sample',
-    sampleCredit: 'The sample is a public-domain photograph of an expedition in 1897.',
+    sampleCredit:
+      "The sample is a public-domain photograph of an expedition in 1897, from the Gramps project's examples.",
     recent: 'Recent',
     emptyTitle: 'No photos yet',
     emptyHint: 'Choose a scan or a snapshot of an old print. It will be here when you come back.',

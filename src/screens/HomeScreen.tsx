@@ -86,7 +86,7 @@ const HomeScreen: React.FC<ScreenProps<'Home'>> = ({ navigation }) => {
         numColumns={columns}
         contentContainerStyle={styles.list}
         ListHeaderComponent={entry}
-        ListEmptyComponent={empty}
+        ListEmptyComponent={<View style={styles.empty}>{empty}</View>}
         renderItem={({ item }) => (
           <View style={[styles.cell, { width: `${100 / columns}%` }]}>
             <ProjectCard
@@ -128,6 +128,7 @@ const styles = StyleSheet.create({
   },
   list: { flexGrow: 1, paddingHorizontal: space.margin - GUTTER, paddingBottom: space.margin },
   entry: { gap: space.margin, margin: GUTTER },
+  empty: { flexGrow: 1, margin: GUTTER },
   cell: { padding: GUTTER },
 });
 

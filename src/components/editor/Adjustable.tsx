@@ -11,9 +11,6 @@ const Adjustable: React.FC<AdjustableProps> = props => {
   return (
     <View
       {...viewProps}
-      // iOS gives its adjustable trait for this role, and not for `slider`.
-      role={undefined}
-      accessibilityRole="adjustable"
       accessibilityActions={ACTIONS}
       onAccessibilityAction={({ nativeEvent: { actionName } }) =>
         moveBy(actionName === 'increment' ? ASSISTED_STEP : -ASSISTED_STEP)

@@ -1,10 +1,14 @@
 import type { Box, Size } from 'likeness-engine';
 import React, { useMemo } from 'react';
-import { TOUCH_TARGET } from '../../config/theme';
+import { StyleSheet, View } from 'react-native';
+import { text } from '../../config/text';
+import { palette, radius, typeScale } from '../../config/theme';
 import { useTextScale } from '../../hooks/useTextScale';
-import FaceBox from './FaceBox';
+import { layOutBoxes } from '../../utils/boxLayout';
+import AppText from '../AppText';
+import Tappable from '../Tappable';
 
-const NUMBER_WIDTH = 24;
+const NUMBER_HEIGHT = 18;
 
 interface Props {
   /** In the order of the faces' numbers. */
@@ -14,35 +18,60 @@ interface Props {
   onSelect(index: number): void;
 }
 
-/** For each face, how far its nearest neighbour's centre is along either axis. */
-function roomAround(boxes: Box[], frame: Size) {
-  const centres = boxes.map(({ x, y, w, h }) => [
-    (x + w / 2) * frame.width,
-    (y + h / 2) * frame.height,
-  ]);
-  const distance = (a: number[], b: number[]) =>
-    a === b ? Infinity : Math.max(Math.abs(a[0] - b[0]), Math.abs(a[1] - b[1]));
-  return centres.map(centre => Math.min(...centres.map(other => distance(centre, other))));
-}
-
-/** In a crowd, targets shrink so as not to cover a neighbour's. The strip has full-size ones. */
 const FaceBoxes: React.FC<Props> = ({ boxes, frame, selectedIndex, onSelect }) => {
-  const rooms = useMemo(() => roomAround(boxes, frame), [boxes, frame]);
-  const numberWidth = NUMBER_WIDTH * Math.min(useTextScale(), 1.3);
-  return boxes.map((box, position) => (
-    <FaceBox
-      key={position}
-      index={position + 1}
-      box={box}
-      frame={frame}
-      reach={Math.min(TOUCH_TARGET, rooms[position])}
-      isSelected={position + 1 === selectedIndex}
-      showsNumber={
-        position + 1 === selectedIndex || boxes.length < 10 || rooms[position] >= numberWidth
-      }
-      onSelect={onSelect}
-    />
-  ));
+  const numberHeight = NUMBER_HEIGHT * useTextScale(typeScale.tag.systemLimit);
+  const layouts = useMemo(
+    () => layOutBoxes(boxes, frame, numberHeight),
+    [boxes, frame, numberHeight],
+  );
+  return layouts.map(({ outline, target, number, isCrowded }, position) => {
+    const index = position + 1;
+    const isSelected = index === selectedIndex;
+    return (
+      <React.Fragment key={index}>
+        <View style={[styles.outline, outline, isSelected && styles.selected]} />
+        <Tappable
+          label={text.editor.face(index)}
+          style={[styles.target, target]}
+          onPress={() => onSelect(index)}
+        />
+        {(isSelected || !isCrowded) && (
+          <View
+            aria-hidden
+            testID="face-number"
+            style={[styles.number, number, isSelected && styles.selectedNumber]}
+          >
+            <AppText variant="tag" tone={isSelected ? 'inkOnAccent' : 'ink'}>
+              {index}
+            </AppText>
+          </View>
+        )}
+      </React.Fragment>
+    );
+  });
 };
+
+const styles = StyleSheet.create({
+  target: { position: 'absolute', minWidth: 0, minHeight: 0 },
+  outline: {
+    position: 'absolute',
+    borderRadius: 5,
+    borderWidth: 1,
+    borderColor: palette.ink,
+    boxShadow: `0 0 0 1px ${palette.shade}`,
+    pointerEvents: 'none',
+  },
+  selected: { borderWidth: 2, borderColor: palette.accent },
+  number: {
+    position: 'absolute',
+    zIndex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    backgroundColor: palette.ground,
+    pointerEvents: 'none',
+  },
+  selectedNumber: { zIndex: 2, backgroundColor: palette.accent },
+});
 
 export default React.memo(FaceBoxes);

@@ -3,6 +3,7 @@ import React, { useEffect, useRef } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { text } from '../../config/text';
 import { space, typeScale } from '../../config/theme';
+import { useSize } from '../../hooks/useSize';
 import { useTextScale } from '../../hooks/useTextScale';
 import type { Face } from '../../types/model';
 import FaceThumbnail from './FaceThumbnail';
@@ -22,14 +23,16 @@ const FaceStrip: React.FC<Props> = ({ faces, selectedIndex, ...shared }) => {
   const list = useRef<FlatList<Face>>(null);
   const width = Math.round(ITEM_WIDTH * Math.max(1, useTextScale(typeScale.tag.systemLimit)));
 
-  useEffect(() => {
-    list.current?.scrollToIndex({ index: selectedIndex - 1, viewPosition: 0.5 });
-  }, [selectedIndex]);
+  const [size, handleLayout] = useSize();
+  const centredOffset = size && Math.max(0, INSET + (selectedIndex - 0.5) * width - size.width / 2);
+
+  useEffect(() => list.current?.scrollToOffset({ offset: centredOffset ?? 0 }), [centredOffset]);
 
   return (
     <FlatList
       ref={list}
       horizontal
+      onLayout={handleLayout}
       role="radiogroup"
       aria-label={text.editor.faces(faces.length)}
       data={faces}

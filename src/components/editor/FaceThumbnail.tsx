@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   selected: { borderColor: palette.accent },
-  unselected: { opacity: 0.6 },
+  unselected: { opacity: 0.7 },
   number: {
     position: 'absolute',
     bottom: 0,

@@ -3,6 +3,8 @@ import sampleUrl from '../../assets/sample.jpg';
 import { LibraryError, type PhotoLibrary } from './types';
 
 const SAMPLE_ID = 'sample';
+/** Holds `denied` to refuse saves, as a phone can. */
+const ADDING_KEY = 'stand-in-photo-library/adding';
 const THUMBNAIL_WIDTH = 480;
 
 function chooseFile() {
@@ -75,6 +77,9 @@ export async function createBrowserLibrary(): Promise<PhotoLibrary> {
       await Promise.allSettled([del(assetId, shelf), del(thumbnailKey(assetId), shelf)]);
     },
     async save(pngUri) {
+      if (localStorage.getItem(ADDING_KEY) === 'denied') {
+        throw new LibraryError('add-denied');
+      }
       const name = `Likeness ${new Date().toISOString().slice(0, 19).replace(/[T:]/g, '-')}.png`;
       Object.assign(document.createElement('a'), { href: pngUri, download: name }).click();
       return name;

@@ -90,7 +90,7 @@ export function drive(page) {
 /** Gives each test the started app, and fails it on a page error or a request to another origin. */
 export const test = base.extend({
   allowedOrigins: [[], { option: true }],
-  app: async ({ page, context, baseURL, allowedOrigins }, use) => {
+  app: async ({ page, context, baseURL, allowedOrigins }, provide) => {
     const faults = [];
     context.on('request', request => {
       if (![baseURL, ...allowedOrigins].includes(new URL(request.url()).origin)) {
@@ -100,7 +100,7 @@ export const test = base.extend({
     page.on('pageerror', error => faults.push(error.message));
     const app = drive(page);
     await app.start();
-    await use(app);
+    await provide(app);
     expect(faults).toEqual([]);
   },
 });
