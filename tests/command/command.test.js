@@ -14,6 +14,7 @@ import sharp from 'sharp';
 import { createProgress } from '../../scripts/command/progress';
 import { fixture } from '../support/fixtures';
 import { scratchFolder } from '../support/scratch';
+import { blackPng } from '../support/variants/writers';
 import { COMMAND, ROOT, run, sharpen, sharpenUnder } from './runCommand';
 
 const folder = scratchFolder();
@@ -175,4 +176,20 @@ test('the bundled command gives the same result, with its licences beside it', (
   expect(readFileSync(join(ROOT, 'dist/NOTICES.txt'), 'utf8')).toMatch(
     /BlazeFace.*Apache License.*fflate/s,
   );
+});
+
+(process.platform === 'linux' ? describe : describe.skip)('under a memory cap', () => {
+  const CAP = 'ulimit -d 500000';
+
+  test('a large photo is reduced with a notice, and a huge one refused', async () => {
+    const [large, huge] = ['48-megapixels.jpg', 'huge.png'].map(name => join(folder, name));
+    await sharp(fixture('hopper.jpg')).resize(6000, 8000).jpeg().toFile(large);
+    writeFileSync(huge, blackPng(40000, 40000));
+    const { reports, stderr } = sharpenUnder(CAP, '--out', join(folder, 'capped'), large, huge);
+    expect(reports()).toMatchObject([
+      { width: 3072, height: 4096, notices: ['reduced'], output: expect.any(String) },
+      { error: expect.stringMatching(/too large/) },
+    ]);
+    expect(stderr).toMatch(/reduced to 4096 px/);
+  });
 });

@@ -41,10 +41,18 @@ async function decodePixels({ uri, header, longEdge }: DecodeRequest) {
   }
   // Raw grey output has no room for alpha. The core folds grey RGBA back to two channels.
   const isPlainGrey = header.model === 'grey' && !(await image.metadata()).hasAlpha;
-  return image
+  const warnings: string[] = [];
+  const pixels = await image
+    .on('warning', warning => warnings.push(warning))
     .toColourspace(isPlainGrey ? 'b-w' : 'srgb')
     .raw()
     .toBuffer({ resolveWithObject: true });
+  // Short of memory, libvips can skip parts of the picture and only warn of it.
+  const shortage = warnings.find(warning => OUT_OF_MEMORY.test(warning.replaceAll(uri, '')));
+  if (shortage) {
+    throw new Error(shortage);
+  }
+  return pixels;
 }
 
 export const nodeInput = (core: WasmCore): HostInput => ({
