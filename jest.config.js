@@ -4,6 +4,8 @@ module.exports = {
     {
       displayName: 'node',
       testMatch: ['<rootDir>/tests/{engine,command,server}/**/*.test.js'],
+      // These ship as ES modules only.
+      transformIgnorePatterns: ['/node_modules/(?!fast-check|pure-rand|cookie/)'],
     },
     '<rootDir>/tests/app/jest.config.js',
     { displayName: 'phone', testMatch: ['<rootDir>/tests/phone/**/*.test.js'] },

@@ -1,0 +1,64 @@
+import { PhotoError } from 'likeness-engine';
+import { strengthSet } from '../../src/store/slices/projectsSlice';
+import { openProject, removeProject } from '../../src/store/thunks/projects';
+import { FIXED_BOXES, localDevice } from './support/localServices';
+
+const SOURCE = { assetId: 'asset' };
+const projectsOf = store => Object.values(store.getState().projects);
+const strengthsOf = store => projectsOf(store)[0].faces.map(({ strength }) => strength);
+
+async function deviceWithProject() {
+  const device = localDevice();
+  const store = await device.launch();
+  const { projectId } = await store.dispatch(openProject(SOURCE));
+  store.dispatch(
+    strengthSet({ projectId, faceId: projectsOf(store)[0].faces[0].id, strength: 90 }),
+  );
+  return [device, await device.launch()];
+}
+
+test('an unchanged photo reopens its one project without a search', async () => {
+  const [device, store] = await deviceWithProject();
+  expect(await store.dispatch(openProject(SOURCE))).toMatchObject({ wasEdited: false });
+  expect(projectsOf(store)).toHaveLength(1);
+  expect(strengthsOf(store)).toEqual([90, 40, 40]);
+  expect(device.engine.detector.detect).toHaveBeenCalledTimes(1);
+  expect(device.library.close).toHaveBeenCalledTimes(2);
+});
+
+test('an edited photo is searched again, and a face still in place keeps its strength', async () => {
+  const [device, store] = await deviceWithProject();
+  const moved = { box: { x: 0.5, y: 0.7, w: 0.1, h: 0.2 }, confidence: 0.9 };
+  device.engine.photo.fingerprint = 'second';
+  device.engine.detector.detect.mockResolvedValue([FIXED_BOXES[1], moved]);
+  expect(await store.dispatch(openProject(SOURCE))).toMatchObject({ wasEdited: true });
+  expect(strengthsOf(store)).toEqual([90, 40]);
+  expect(projectsOf(store)[0].faces[1].box.y).toBe(0.7);
+});
+
+test('a deleted photo leaves its project until that is removed', async () => {
+  const [device, store] = await deviceWithProject();
+  device.library.deleted.add('asset');
+  await expect(store.dispatch(openProject(SOURCE))).rejects.toMatchObject({ code: 'unavailable' });
+  expect(device.library.forget).not.toHaveBeenCalled();
+  store.dispatch(removeProject(projectsOf(store)[0]));
+  expect(device.library.forget).toHaveBeenCalledWith('asset');
+  expect(projectsOf(await device.launch())).toEqual([]);
+});
+
+test.each([
+  ['no face', async () => []],
+  ['a failure', () => Promise.reject(new PhotoError('out-of-memory'))],
+  ['cancelling', async search => search.abort() ?? FIXED_BOXES],
+])('%s leaves no project, pixels, copy or reference', async (_, detect) => {
+  const device = localDevice();
+  const store = await device.launch();
+  const search = new AbortController();
+  device.engine.detector.detect.mockImplementation(() => detect(search));
+  const opening = store.dispatch(openProject(SOURCE, { signal: search.signal }));
+  expect(await opening.catch(() => null)).toBeNull();
+  expect(projectsOf(store)).toEqual([]);
+  expect(device.engine.photo.release).toHaveBeenCalled();
+  expect(device.library.close).toHaveBeenCalledWith('file:///asset');
+  expect(device.library.forget).toHaveBeenCalledWith('asset');
+});
