@@ -15,6 +15,45 @@ export const SRGB = {
   ].map((row, axis) => row.map(value => value / WHITE[axis])),
 };
 
+const D50_TO_D65 = [
+  [0.9555766, -0.0230393, 0.0631636],
+  [-0.0282895, 1.0099416, 0.0210077],
+  [0.0122982, -0.020483, 1.3299098],
+];
+
+/** The space of an RGB matrix profile whose three curves are alike, or sRGB for no profile. */
+export function spaceOf(profile) {
+  if (!profile) {
+    return SRGB;
+  }
+  const tag = name => profile.readUInt32BE(profile.indexOf(name, 132) + 4);
+  const fixed = (at, count) =>
+    Array.from({ length: count }, (_, index) => profile.readInt32BE(at + 4 * index) / 65536);
+  const primaries = ['rXYZ', 'gXYZ', 'bXYZ'].map(name => fixed(tag(name) + 8, 3));
+  const matrix = D50_TO_D65.map(adapt => {
+    const row = primaries.map(([x, y, z]) => adapt[0] * x + adapt[1] * y + adapt[2] * z);
+    return row.map(value => value / (row[0] + row[1] + row[2]));
+  });
+  const at = tag('rTRC');
+  if (profile.toString('latin1', at, at + 4) === 'para') {
+    const [g, a = 1, b = 0, c = 0, d = 0] = fixed(at + 12, profile.readUInt16BE(at + 8) ? 5 : 1);
+    return {
+      matrix,
+      linear: code => (code / 255 < d ? (c * code) / 255 : ((a * code) / 255 + b) ** g),
+    };
+  }
+  const last = profile.readUInt32BE(at + 8) - 1;
+  const entry = index => profile.readUInt16BE(at + 12 + 2 * index);
+  const tabled = place => {
+    const [below, above] = [entry(Math.floor(place)), entry(Math.ceil(place))];
+    return (below + (above - below) * (place % 1)) / 65535;
+  };
+  return {
+    matrix,
+    linear: code => (last ? tabled((code * last) / 255) : (code / 255) ** (entry(0) / 256)),
+  };
+}
+
 const curve = t => (t > 216 / 24389 ? Math.cbrt(t) : ((24389 / 27) * t + 16) / 116);
 
 /** [L, a, b] of 8-bit [red, green, blue]. */
@@ -55,9 +94,15 @@ export const inMask =
 /**
  * Compares two RGBA pictures of one size at the pixels where `isCounted(x, y)`. It counts those
  * that `changed` and those `recoloured` (a or b rounds differently, or alpha differs), and gives
- * `drift`, the mean change in L, and `meanChange`, the mean size of that change.
+ * `drift`, the mean change in L, and `meanChange`, the mean size of that change. Lab is
+ * taken in the RGB profile of `after`.
  */
-export function compare(before, after, isCounted = () => true, space = SRGB) {
+export function compare(
+  before,
+  after,
+  isCounted = () => true,
+  space = spaceOf(after.isGrey ? undefined : after.profile),
+) {
   const found = { pixels: 0, changed: 0, recoloured: 0, drift: 0, meanChange: 0 };
   for (let y = 0, at = 0; y < before.height; y++) {
     for (let x = 0; x < before.width; x++, at += 4) {

@@ -11,17 +11,25 @@ namespace {
 // Gaussian sigmas, in radii. Below the least, in pixels, a Gaussian hardly smooths.
 constexpr float kGrainScale = 0.4f, kRidgeScale = 0.5f, kContrastScale = 2, kLeastSigma = 0.8f;
 
+// In pixels. Enough to average grain out.
+constexpr float kEnergySigma = 3;
+
 // What an amount of 1 takes of each signal.
 constexpr float kEdgeWeight = 0.55f, kRidgeWeight = 2.5f, kTextureWeight = 0.3f;
 constexpr float kGrainWeight = -0.4f, kContrastWeight = 0.25f;
 
 // A signal counts half where its energy is this many times the grain's.
 constexpr float kEdgeThreshold = 2, kTextureThreshold = 16;
+// Under this radius a face's features are themselves fine, and less of what is fine is grain.
+constexpr float kFullRadius = 2;
 // Rounding to 8 bits alone leaves about this much.
 constexpr float kLeastGrainEnergy = 0.005f;
 
 // A face whose ridges have this share of its contrast's energy gets a gain of 1.
 constexpr float kUsualCrispness = 0.02f, kLeastGain = 0.7f, kMostGain = 2;
+
+// A faded face, with less contrast than this in L, gets up to so many times more.
+constexpr float kUsualContrast = 3.5f, kMostFading = 3;
 
 // In L, for an amount of 1.
 constexpr float kMostOvershoot = 4, kMostContrast = 4;
@@ -33,7 +41,7 @@ Plane minus(const Plane& a, const Plane& b) {
 }
 
 Plane energyNearby(const Plane& signal, float radius) {
-  return gaussian(combine([](F32x4 x) { return x * x; }, signal), radius);
+  return gaussian(combine([](F32x4 x) { return x * x; }, signal), std::min(radius, kEnergySigma));
 }
 
 // About 64 rows and columns of the area are enough for a statistic.
@@ -48,9 +56,10 @@ std::vector<float> someOf(const Plane& plane, const Area& area) {
 }
 
 float energyIn(const Plane& signal, const Area& area) {
+  const std::vector<float> values = someOf(signal, area);
   float sum = 1e-6f;
-  for (float value : someOf(signal, area)) sum += value * value;
-  return sum;
+  for (float value : values) sum += value * value;
+  return sum / float(values.size() + 1);
 }
 
 // The calmest fifth of a face is skin, where all that is fine is grain.
@@ -77,19 +86,23 @@ Plane detailOf(const Plane& lightness, float radius, const Area& face) {
   Plane contrast = minus(smooth, edges);
   contrast = minus(contrast, blurred(contrast, kContrastScale));
   Plane ridges = minus(edges, blurred(edges, kRidgeScale));
-  const float gain = std::clamp(kUsualCrispness * energyIn(contrast, face) / energyIn(ridges, face),
-                                kLeastGain, kMostGain);
+  const float contrastEnergy = energyIn(contrast, face);
+  const float gain =
+      std::clamp(kUsualCrispness * contrastEnergy / energyIn(ridges, face), kLeastGain, kMostGain);
+  const float contrastWeight =
+      kContrastWeight * std::clamp(kUsualContrast / std::sqrt(contrastEnergy), 1.0f, kMostFading);
 
   const Plane fine = minus(lightness, smooth);
   const Plane fineEnergy = energyNearby(fine, radius);
   const float grain = grainEnergyIn(fineEnergy, face);
+  const float edgeGrain = grain * std::min(1.0f, radius * radius / (kFullRadius * kFullRadius));
   const auto textureShare = [=](F32x4 energy) {
     return aboveGrain(energy, kTextureThreshold * grain);
   };
 
   edges = combine(
       [=](F32x4 edge, F32x4 ridge, F32x4 edgeEnergy, F32x4 finest, F32x4 finestEnergy) {
-        return gain * aboveGrain(edgeEnergy, kEdgeThreshold * grain) *
+        return gain * aboveGrain(edgeEnergy, kEdgeThreshold * edgeGrain) *
                    (kEdgeWeight * edge + kRidgeWeight * ridge) +
                kTextureWeight * textureShare(finestEnergy) * finest;
       },
@@ -109,7 +122,7 @@ Plane detailOf(const Plane& lightness, float radius, const Area& face) {
   const float grainWeight = kGrainWeight * std::min(1.0f, gain * gain);
   return combine(
       [=](F32x4 edge, F32x4 broad, F32x4 finest, F32x4 finestEnergy) {
-        return edge + kContrastWeight * softlyLimited(broad, kMostContrast) +
+        return edge + contrastWeight * softlyLimited(broad, kMostContrast) +
                grainWeight * (1.0f - textureShare(finestEnergy)) * finest;
       },
       edges, contrast, fine, fineEnergy);

@@ -9,9 +9,9 @@ namespace likeness::sharpen {
 namespace {
 
 // A larger face is filtered on a coarser grid, which bounds its time and memory.
-constexpr float kLargestRadius = 8;
-constexpr int kSamples = 4096;
-constexpr double kDriftAllowed = 0.02;
+constexpr float kLargestRadius = 7;
+constexpr int kSamples = 4096, kFirstSamples = 384;
+constexpr double kDriftAllowed = 0.03;
 constexpr int kShiftRounds = 8;
 
 }  // namespace
@@ -83,45 +83,42 @@ void FaceLayer::taperAndCentre(Plane& detail) const {
   const float box = shape.halfHeight / shape.reachY;
   const auto visit = [&](auto action) {
     for (int row = 0; row < detail.height(); row++) {
-      const F32x4 y = splat(float(area_.top) + (float(row) + 0.5f) * float(step_));
+      const Mask::Row mask = mask_.row(float(area_.top) + (float(row) + 0.5f) * float(step_));
       for (int column = 0; column < detail.width(); column += kLanes) {
         const F32x4 x = float(area_.left) + (countFrom(column) + 0.5f) * float(step_);
-        const F32x4 taper = ease((1.0f - mask_.squaredReach(x, y)) / (1 - box * box));
+        const F32x4 taper = ease((1.0f - mask.squaredReach(x)) / (1 - box * box));
         const I32x4 isInside = countFrom(column) < float(detail.width());
-        action(detail.row(row) + column, choose(isInside, taper, splat(0)), x, y);
+        action(detail.row(row) + column, choose(isInside, taper, splat(0)), mask.at(x));
       }
     }
   };
   double sum = 0, weight = 1e-9;
-  visit([&](float* values, F32x4 taper, F32x4 x, F32x4 y) {
-    const F32x4 share = taper * mask_.at(x, y);
+  visit([&](float* values, F32x4 taper, F32x4 mask) {
+    const F32x4 share = taper * mask;
     sum += sumOf(share * load<F32x4>(values));
     weight += sumOf(share);
   });
   const float mean = float(sum / weight);
-  visit([&](float* values, F32x4 taper, F32x4, F32x4) {
+  visit([&](float* values, F32x4 taper, F32x4) {
     store(values, taper * (load<F32x4>(values) - mean));
   });
 }
 
 void FaceLayer::takeSamples() {
-  // Every pixel of a small face; otherwise an even spread that no pattern in the photo can match.
-  const int64_t pixelCount = int64_t(area_.width()) * area_.height();
-  const bool takesAll = pixelCount <= kSamples;
+  // Steps of the plastic ratio: any number of them lie evenly, and match no pattern in a photo.
   const auto spread = [](int sample, uint32_t turn, int length) {
     return int(uint64_t(uint32_t(sample) * turn) * uint64_t(length) >> 32);
   };
-  for (int sample = 0; sample < std::min<int64_t>(pixelCount, kSamples); sample++) {
-    const int column = area_.left + (takesAll ? sample % area_.width()
-                                              : spread(sample, 0xc13fa9a9, area_.width()));
-    const int row = area_.top + (takesAll ? sample / area_.width()
-                                          : spread(sample, 0x91e10da5, area_.height()));
-    const F32x4 x = splat(float(column) + 0.5f);
-    const float y = float(row) + 0.5f, weight = mask_.at(x, splat(y))[0];
+  const int64_t count = std::min<int64_t>(int64_t(area_.width()) * area_.height(), kSamples);
+  for (int sample = 0; sample < count; sample++) {
+    const int column = area_.left + spread(sample, 0xc13fa9a9, area_.width());
+    const int row = area_.top + spread(sample, 0x91e10da5, area_.height());
+    const float weight = mask_.row(float(row) + 0.5f).at(splat(float(column) + 0.5f))[0];
     if (weight == 0) continue;
     const uint8_t* pixel = pixels_.row(row) + column * pixels_.channels;
     sampleColours_.insert(sampleColours_.end(), pixel, pixel + pixels_.channels);
-    sampleDetail_.push_back(weight * detailAt(0, x, y)[0]);
+    sampleDetail_.push_back(
+        weight * levels_[0].row((row - area_.top) / step_)[(column - area_.left) / step_]);
     sampleMask_.push_back(weight);
   }
 }
@@ -132,63 +129,43 @@ size_t FaceLayer::bytes() const {
   return floats * sizeof(float) + sampleColours_.capacity();
 }
 
-double FaceLayer::lightnessSum(const uint8_t* colours) const {
-  double sum = 0;
-  for (size_t at = 0; at < sampleMask_.size(); at += kLanes) {
-    F32x4 luminance = splat(0);
-    for (size_t lane = 0; lane < kLanes && at + lane < sampleMask_.size(); lane++) {
-      luminance[lane] =
-          relighter_.space().luminance(colours + (at + lane) * pixels_.channels, pixels_.isGrey());
-    }
-    sum += sumOf(lightnessOf(luminance));
-  }
-  return sum;
-}
-
 // The detail has a mean of zero, so all drift comes from what the pixels cannot take.
-Dose FaceLayer::doseFor(float amount) const {
-  const int count = int(sampleMask_.size());
-  double wanted = lightnessSum(sampleColours_.data()), weight = 0;
+double FaceLayer::driftOf(Dose dose, int count) const {
+  std::vector<float> changes(count);
+  double excess = 0, weight = 1e-9;
   for (int at = 0; at < count; at++) {
-    wanted += amount * sampleDetail_[at];
+    changes[at] = dose.amount * sampleDetail_[at] + dose.shift * sampleMask_[at];
+    excess -= dose.amount * sampleDetail_[at];
     weight += sampleMask_[at];
   }
-  std::vector<float> changes(count);
-  std::vector<uint8_t> colours;
+  const int channels = pixels_.channels;
+  std::vector<uint8_t> colours(sampleColours_.begin(), sampleColours_.begin() + count * channels);
+  relighter_.apply(colours.data(), changes.data(), count);
+  const auto luminance = [&](const std::vector<uint8_t>& of, int at) {
+    return relighter_.space().luminance(&of[at * channels], pixels_.isGrey());
+  };
+  for (int at = 0; at < count; at++) {
+    const F32x4 both = lightnessOf(F32x4{luminance(colours, at), luminance(sampleColours_, at)});
+    excess += both[0] - both[1];
+  }
+  return excess / weight;
+}
+
+Dose FaceLayer::doseFor(float amount) const {
+  const int count = int(sampleMask_.size());
   Dose dose{amount, 0};
-  double response = weight, lastExcess = 0, lastMove = 0;
+  // Few faces come near black, white or the gamut's edge, and a few samples show that.
+  if (std::abs(driftOf(dose, std::min(count, kFirstSamples))) <= kDriftAllowed) return dose;
+  double response = 1, lastDrift = 0, lastMove = 0;
   for (int round = 0; round < kShiftRounds; round++) {
-    for (int at = 0; at < count; at++) {
-      changes[at] = amount * sampleDetail_[at] + dose.shift * sampleMask_[at];
-    }
-    colours = sampleColours_;
-    relighter_.apply(colours.data(), changes.data(), count);
-    const double excess = lightnessSum(colours.data()) - wanted;
-    if (std::abs(excess) <= kDriftAllowed * weight) break;
-    if (round > 0) response = std::clamp((excess - lastExcess) / lastMove, weight / 4, weight);
-    lastExcess = excess;
-    lastMove = -excess / response;
+    const double drift = driftOf(dose, count);
+    if (std::abs(drift) <= kDriftAllowed) break;
+    if (round > 0) response = std::clamp((drift - lastDrift) / lastMove, 0.25, 1.0);
+    lastDrift = drift;
+    lastMove = -drift / response;
     dose.shift += float(lastMove);
   }
   return dose;
-}
-
-inline F32x4 FaceLayer::detailAt(size_t level, F32x4 x, float y) const {
-  const Plane& plane = levels_[level];
-  const float perPixel = 1 / float(step_ << level);
-  const float row =
-      std::clamp((y - float(area_.top)) * perPixel - 0.5f, 0.0f, float(plane.height() - 1));
-  const float* upper = plane.row(int(row));
-  const float* lower = plane.row(std::min(int(row) + 1, plane.height() - 1));
-  const float down = row - float(int(row)), last = float(plane.width() - 1);
-  const auto between = [&](F32x4 column) {
-    const I32x4 at = toIntegers(column);
-    const F32x4 above = gather(upper, at);
-    return above + (gather(lower, at) - above) * down;
-  };
-  const F32x4 column = within((x - float(area_.left)) * perPixel - 0.5f, 0, last);
-  const F32x4 left = rounded(column - 0.499f), before = between(left);
-  return before + (between(lesser(left + 1.0f, splat(last))) - before) * (column - left);
 }
 
 void FaceLayer::addRow(const View& view, int row, int left, int right, Dose dose,
@@ -199,12 +176,24 @@ void FaceLayer::addRow(const View& view, int row, int left, int right, Dose dose
     level++;
   }
   const float y = float(view.region.top) + (float(row) + 0.5f) * stepY;
+  const Plane& plane = levels_[level];
+  const float perPixel = 1 / float(step_ << level);
+  const std::vector<float> detail = rowBetween(plane, (y - float(area_.top)) * perPixel - 0.5f);
+
+  const float start = float(view.region.left), detailLeft = float(area_.left);
+  const float last = float(plane.width() - 1);
+  const float* values = detail.data();
+  const Mask::Row mask = mask_.row(y);
   for (int column = left; column < right; column += kLanes) {
-    const F32x4 x = float(view.region.left) + (countFrom(column) + 0.5f) * stepX;
-    if (!anyOf(mask_.squaredReach(x, splat(y)) < 1.0f)) continue;
-    const F32x4 change = mask_.at(x, splat(y)) * (dose.amount * detailAt(level, x, y) + dose.shift);
+    const F32x4 x = start + (countFrom(column) + 0.5f) * stepX;
+    const F32x4 weight = mask.at(x);
+    if (!anyOf(weight > 0.0f)) continue;
+    const F32x4 place = within((x - detailLeft) * perPixel - 0.5f, 0, last);
+    const F32x4 whole = rounded(place - 0.499f);
+    const F32x4 before = gather(values, toIntegers(whole));
+    const F32x4 value = before + (gather(values + 1, toIntegers(whole)) - before) * (place - whole);
     float* sums = changes + (column - left);
-    store(sums, load<F32x4>(sums) + change);
+    store(sums, load<F32x4>(sums) + weight * (dose.amount * value + dose.shift));
   }
 }
 

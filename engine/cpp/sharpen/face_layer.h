@@ -39,8 +39,7 @@ class FaceLayer {
   Plane readLightness() const;
   void taperAndCentre(Plane& detail) const;
   void takeSamples();
-  F32x4 detailAt(size_t level, F32x4 x, float y) const;
-  double lightnessSum(const uint8_t* colours) const;
+  double driftOf(Dose dose, int count) const;
 
   const Pixels& pixels_;
   const Relighter& relighter_;

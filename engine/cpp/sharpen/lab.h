@@ -22,14 +22,11 @@ constexpr double kLabSlope = 24389.0 / 27 / 116;
 // CIELAB's cube root with its straight foot.
 inline F32x4 labCurve(F32x4 light) {
   const F32x4 cube = greater(light, splat(float(kLabKnee)));
-  // A third of the exponent is within 4%; a Halley step and a Newton step reach float precision.
-  I32x4 third = (bitsOf(cube) >> 2) + (bitsOf(cube) >> 4);
-  third += third >> 4;
-  third += third >> 8;
-  F32x4 root = fromBits(third + 0x2a5137a0);
-  const F32x4 guess = root * root * root;
-  root *= (guess + cube + cube) / (guess + guess + cube);
-  root = (root + root + cube / (root * root)) * (1.0f / 3);
+  // A parabola in the fourth root is within 1%, and one Halley step reaches float precision.
+  const F32x4 fourth = squareRoot(squareRoot(cube));
+  F32x4 root = (0.3145f * fourth + 0.7381f) * fourth - 0.0503f;
+  const F32x4 guess = root * root * root, both = guess + cube;
+  root *= (both + cube) / (both + guess);
   return root + (light - cube) * float(kLabSlope);
 }
 
@@ -40,11 +37,18 @@ class LabSpace {
  public:
   explicit LabSpace(const ColourSpace& space);
 
-  Lab labOf(const Codes& codes) const {
-    const Light xyz = times(toXyz_, {gather(curves_[0], codes[0]), gather(curves_[1], codes[1]),
-                                     gather(curves_[2], codes[2])});
-    const F32x4 x = labCurve(xyz[0]), y = labCurve(xyz[1]), z = labCurve(xyz[2]);
+  float lightOf(int channel, int code) const { return curves_[channel][code]; }
+  Light xyzOf(const Light& rgb) const { return times(toXyz_, rgb); }
+
+  // From X, Y and Z after `labCurve`.
+  static Lab labOfCurved(F32x4 x, F32x4 y, F32x4 z) {
     return {116.0f * y - 16.0f, 500.0f * (x - y), 200.0f * (y - z)};
+  }
+
+  Lab labOf(const Codes& codes) const {
+    const Light xyz = xyzOf(
+        {gather(curves_[0], codes[0]), gather(curves_[1], codes[1]), gather(curves_[2], codes[2])});
+    return labOfCurved(labCurve(xyz[0]), labCurve(xyz[1]), labCurve(xyz[2]));
   }
 
   // Linear RGB, outside 0 to 1 where the colour is outside the gamut.
@@ -53,15 +57,11 @@ class LabSpace {
     return times(toRgb_, {uncurve(y + lab.a * 0.002f), uncurve(y), uncurve(y - lab.b * 0.005f)});
   }
 
-  Codes nearestCodes(const Light& light) const {
-    Codes codes;
-    for (int channel = 0; channel < 3; channel++) {
-      const I32x4 at = toIntegers(squareRoot(within(light[channel], 0, 1)) * float(kSteps));
-      const uint8_t* code = codes_[channel];
-      codes[channel] = I32x4{code[at[0]], code[at[1]], code[at[2]], code[at[3]]};
-    }
-    return codes;
+  // The nearest code to a light is found in two moves, of which only the first suits lanes.
+  static I32x4 stepOf(F32x4 light) {
+    return toIntegers(squareRoot(within(light, 0, 1)) * float(kSteps));
   }
+  uint8_t codeAt(int channel, int step) const { return codes_[channel][step]; }
 
   // a and b in double precision, for a colour so near a half that floats could round it wrongly.
   std::array<double, 2> exactChroma(int red, int green, int blue) const;

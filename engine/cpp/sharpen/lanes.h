@@ -37,8 +37,12 @@ inline F32x4 rounded(F32x4 value) { return (value + kRounder) - kRounder; }
 inline I32x4 toIntegers(F32x4 value) { return bitsOf(value + kRounder) - bitsOf(splat(kRounder)); }
 
 inline F32x4 squareRoot(F32x4 value) {
+#if __has_builtin(__builtin_elementwise_sqrt)
+  return __builtin_elementwise_sqrt(value);
+#else
   return F32x4{__builtin_sqrtf(value[0]), __builtin_sqrtf(value[1]), __builtin_sqrtf(value[2]),
                __builtin_sqrtf(value[3])};
+#endif
 }
 
 // Rises smoothly from 0 at 0 to 1 at 1.

@@ -70,7 +70,7 @@ Plane extremeNearby(const Plane& source, int distance, Pick pick) {
 }  // namespace
 
 Plane gaussian(const Plane& source, float sigma) {
-  const int distance = int(std::ceil(3 * sigma));
+  const int distance = int(2.5f * sigma + 0.5f);
   std::vector<float> weights(distance + 1);
   float total = -1;
   for (int away = 0; away <= distance; away++) {
@@ -107,6 +107,19 @@ Plane halved(const Plane& source) {
     }
   }
   return result;
+}
+
+std::vector<float> rowBetween(const Plane& source, float y) {
+  const float place = std::clamp(y, 0.0f, float(source.height() - 1));
+  const float* upper = source.row(int(place));
+  const float* lower = source.row(std::min(int(place) + 1, source.height() - 1));
+  const float down = place - float(int(place));
+  std::vector<float> row(source.stride() + 1);
+  for (int x = 0, end = source.width(); x < end; x += kLanes) {
+    const F32x4 above = load<F32x4>(upper + x);
+    store(row.data() + x, above + (load<F32x4>(lower + x) - above) * down);
+  }
+  return row;
 }
 
 }  // namespace likeness::sharpen

@@ -1,5 +1,7 @@
 #pragma once
 
+#include <vector>
+
 #include "core/buffer.h"
 #include "sharpen/lanes.h"
 
@@ -44,5 +46,7 @@ Plane lowestNearby(const Plane& source, int distance);
 Plane highestNearby(const Plane& source, int distance);
 // The mean of each 2 by 2 block.
 Plane halved(const Plane& source);
+// The row at a fractional `y`, with a value to spare after it.
+std::vector<float> rowBetween(const Plane& source, float y);
 
 }  // namespace likeness::sharpen

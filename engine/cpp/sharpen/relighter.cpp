@@ -1,7 +1,9 @@
 #include "sharpen/relighter.h"
 
 #include <algorithm>
+#include <array>
 #include <cmath>
+#include <cstring>
 
 namespace likeness::sharpen {
 namespace {
@@ -27,60 +29,84 @@ constexpr Attempt kLaterAttempts[] = {
     {0.7f, 0, 0},  {0.6f, 0, 0.4f}, {0.5f, 0, 0},  {0.35f, 0, 0.45f}, {0.2f, 0, 0.3f}};
 
 // Pixels that still need a colour. Those that an attempt settles drop out, so the lanes stay full.
+// The work is cut into short loops because a processor overlaps their turns, but not a long one's.
 class Batch {
  public:
-  static constexpr int kCapacity = 256;
+  static constexpr int kCapacity = 512;
 
   Batch(const LabSpace& space, uint8_t* pixels) : space_(space), pixels_(pixels) {}
 
-  // Without a branch, since noisy pictures make `isWanted` unpredictable.
-  void add(int offset, float change, bool isWanted) {
-    offset_[count_] = offset;
-    change_[count_] = change;
-    count_ += isWanted;
-  }
-
-  bool isFull() const { return count_ == kCapacity; }
-
-  void settle() {
+  // Takes those of the pixels `first` to `end`, at most `kCapacity`, that have a change to make.
+  void settle(const float* changes, int first, int end, int channels) {
+    int count = 0;
+    for (int at = first; at < end; at++) {
+      offset_[count] = at * channels;
+      change_[count] = changes[at];
+      count += std::abs(changes[at]) >= kLeastChange;
+    }
+    count_ = count;
+    std::fill_n(offset_ + count, kLanes, 0);
+    std::fill_n(change_ + count, kLanes, 0.0f);
     readColours();
     attempt(kFirstAttempt);
     keepInGamut();
-    for (const Attempt& later : kLaterAttempts) attempt(later);
-    count_ = 0;
+    for (const Attempt& later : kLaterAttempts) {
+      if (count_ > 0) attempt(later);
+    }
   }
 
  private:
-  using Column = float[kCapacity + kLanes];
-
-  void move(int from, int to) {
-    offset_[to] = offset_[from];
-    isNeutral_[to] = isNeutral_[from];
-    for (float* column : {change_, l_, a_, b_, wholeA_, wholeB_}) column[to] = column[from];
-  }
+  template <typename T>
+  using Column = T[kCapacity + kLanes];
 
   Lab labAt(int at) const {
     return {load<F32x4>(l_ + at), load<F32x4>(a_ + at), load<F32x4>(b_ + at)};
   }
 
+  Light trialAt(int at) const {
+    return {load<F32x4>(trial_[0] + at), load<F32x4>(trial_[1] + at), load<F32x4>(trial_[2] + at)};
+  }
+
+  Lab trialLabAt(int at) const {
+    const Light curved = trialAt(at);
+    return LabSpace::labOfCurved(curved[0], curved[1], curved[2]);
+  }
+
+  // `codesAt` gives each pixel's trial colour, which `trialLabAt` then reads as Lab.
+  template <typename CodesAt>
+  void tryColours(CodesAt codesAt) {
+    const LabSpace& space = space_;
+    const int count = wholeLanes(count_);
+    for (int at = 0; at < count; at++) {
+      const std::array<uint8_t, 3> codes = codesAt(at);
+      for (int channel = 0; channel < 3; channel++) {
+        trial_[channel][at] = space.lightOf(channel, codes[channel]);
+      }
+    }
+    for (int at = 0; at < count; at += kLanes) {
+      const Light xyz = space.xyzOf(trialAt(at));
+      for (int axis = 0; axis < 3; axis++) store(trial_[axis] + at, xyz[axis]);
+    }
+    for (int at = 0; at < count; at += kLanes) {
+      for (float* axis : trial_) store(axis + at, labCurve(load<F32x4>(axis + at)));
+    }
+  }
+
   void readColours() {
-    std::fill(offset_ + count_, offset_ + wholeLanes(count_), 0);
-    std::fill(change_ + count_, change_ + wholeLanes(count_), 0);
-    for (int at = 0; at < count_; at += kLanes) {
-      const auto read = [&](int channel) {
-        const uint8_t* first = pixels_ + channel;
-        return I32x4{first[offset_[at]], first[offset_[at + 1]], first[offset_[at + 2]],
-                     first[offset_[at + 3]]};
-      };
-      const Codes codes = {read(0), read(1), read(2)};
-      const Lab lab = space_.labOf(codes);
+    tryColours([this, pixels = pixels_](int at) {
+      const uint8_t* pixel = pixels + offset_[at];
+      const uint8_t red = pixel[0], green = pixel[1], blue = pixel[2];
+      isNeutral_[at] = -((red == green) & (green == blue));
+      return std::array{red, green, blue};
+    });
+    for (int at = 0, count = count_; at < count; at += kLanes) {
+      const Lab lab = trialLabAt(at);
       const F32x4 wholeA = rounded(lab.a), wholeB = rounded(lab.b);
       store(l_ + at, lab.l);
       store(a_ + at, lab.a);
       store(b_ + at, lab.b);
       store(wholeA_ + at, wholeA);
       store(wholeB_ + at, wholeB);
-      store(isNeutral_ + at, (codes[0] == codes[1]) & (codes[1] == codes[2]));
       const I32x4 isInDoubt =
           greater(magnitude(lab.a - wholeA), magnitude(lab.b - wholeB)) > 0.5f - kFloatDoubt;
       if (!anyOf(isInDoubt)) continue;
@@ -115,47 +141,67 @@ class Batch {
     }
   }
 
-  void attempt(const Attempt& how) {
-    int unsettled = 0;
-    for (int at = 0; at < count_; at += kLanes) {
+  void aim(const Attempt how) {
+    const LabSpace& space = space_;
+    const int count = count_;
+    for (int at = 0; at < count; at += kLanes) {
       const Lab own = labAt(at);
       const F32x4 wholeA = load<F32x4>(wholeA_ + at), wholeB = load<F32x4>(wholeB_ + at);
-      const F32x4 change = load<F32x4>(change_ + at);
-      Codes codes = space_.nearestCodes(
-          space_.lightOf({own.l + change * how.share + how.nudge,
-                          wholeA + within(own.a - wholeA, -how.stray, how.stray),
-                          wholeB + within(own.b - wholeB, -how.stray, how.stray)}));
+      const Light light = space.lightOf({own.l + load<F32x4>(change_ + at) * how.share + how.nudge,
+                                         wholeA + within(own.a - wholeA, -how.stray, how.stray),
+                                         wholeB + within(own.b - wholeB, -how.stray, how.stray)});
       const I32x4 isNeutral = load<I32x4>(isNeutral_ + at);
-      codes[0] = choose(isNeutral, codes[1], codes[0]);
-      codes[2] = choose(isNeutral, codes[1], codes[2]);
-
-      const Lab found = space_.labOf(codes);
-      const I32x4 keepsChroma =
-          (magnitude(found.a - wholeA) < kChromaRoom) & (magnitude(found.b - wholeB) < kChromaRoom);
-      const I32x4 isTaken = keepsChroma & (magnitude(own.l + change - found.l) < magnitude(change));
-      const I32x4 isSettled = keepsChroma | (magnitude(change * how.share) < kLeastChange);
-      int32_t taken[kLanes], settled[kLanes], packed[kLanes];
-      store(taken, isTaken);
-      store(settled, isSettled);
-      store(packed, codes[0] | codes[1] << 8 | codes[2] << 16);
-      for (int lane = 0; lane < std::min(kLanes, count_ - at); lane++) {
-        uint8_t unused[3];
-        uint8_t* pixel = taken[lane] ? pixels_ + offset_[at + lane] : unused;
-        for (int channel = 0; channel < 3; channel++) {
-          pixel[channel] = uint8_t(packed[lane] >> 8 * channel);
-        }
-        left_[unsettled] = at + lane;
-        unsettled += !settled[lane];
+      for (int channel = 0; channel < 3; channel++) {
+        store(step_[channel] + at, LabSpace::stepOf(choose(isNeutral, light[1], light[channel])));
       }
     }
-    for (count_ = 0; count_ < unsettled; count_++) move(left_[count_], count_);
+    tryColours([&](int at) {
+      const std::array codes{space.codeAt(0, step_[0][at]), space.codeAt(1, step_[1][at]),
+                             space.codeAt(2, step_[2][at])};
+      for (int channel = 0; channel < 3; channel++) codes_[at][channel] = codes[channel];
+      return codes;
+    });
+  }
+
+  void attempt(const Attempt how) {
+    aim(how);
+    const int count = count_;
+    for (int at = 0; at < count; at += kLanes) {
+      const Lab found = trialLabAt(at);
+      const F32x4 change = load<F32x4>(change_ + at);
+      const I32x4 keepsChroma = (magnitude(found.a - load<F32x4>(wholeA_ + at)) < kChromaRoom) &
+                                (magnitude(found.b - load<F32x4>(wholeB_ + at)) < kChromaRoom);
+      const I32x4 isNearer = magnitude(load<F32x4>(l_ + at) + change - found.l) < magnitude(change);
+      store(isTaken_ + at, keepsChroma & isNearer);
+      store(isSettled_ + at, keepsChroma | (magnitude(change * how.share) < kLeastChange));
+    }
+    // Without branches, since a noisy picture makes them unpredictable.
+    uint8_t* const pixels = pixels_;
+    int left = 0;
+    for (int at = 0; at < count; at++) {
+      std::memcpy(isTaken_[at] ? pixels + offset_[at] : discarded_, codes_[at], 3);
+      unsettled_[left] = at;
+      left += 1 + isSettled_[at];
+    }
+    for (int to = 0; to < left; to++) {
+      const int from = unsettled_[to];
+      for (int32_t* column : {offset_, isNeutral_}) column[to] = column[from];
+      for (float* column : {change_, l_, a_, b_, wholeA_, wholeB_}) column[to] = column[from];
+    }
+    count_ = left;
   }
 
   const LabSpace& space_;
   uint8_t* const pixels_;
   int count_ = 0;
-  int32_t offset_[kCapacity + kLanes], isNeutral_[kCapacity + kLanes], left_[kCapacity + kLanes];
-  Column change_, l_, a_, b_, wholeA_, wholeB_;
+  // What is known of each pixel. Flags are 0 or -1, as comparisons of lanes give them.
+  Column<int32_t> offset_, isNeutral_;
+  Column<float> change_, l_, a_, b_, wholeA_, wholeB_;
+  // The attempt under way.
+  Column<int32_t> step_[3], isTaken_, isSettled_, unsettled_;
+  Column<float> trial_[3];
+  Column<uint8_t[4]> codes_;
+  uint8_t discarded_[3];
 };
 
 }  // namespace
@@ -175,11 +221,9 @@ Relighter::Relighter(const Photo& photo) : space_(photo.space), channels_(photo.
 void Relighter::apply(uint8_t* pixels, const float* changes, int count) const {
   if (channels_ < 3) return applyToGrey(pixels, changes, count);
   Batch batch(space_, pixels);
-  for (int at = 0; at < count; at++) {
-    batch.add(at * channels_, changes[at], std::abs(changes[at]) >= kLeastChange);
-    if (batch.isFull()) batch.settle();
+  for (int first = 0; first < count; first += Batch::kCapacity) {
+    batch.settle(changes, first, std::min(count, first + Batch::kCapacity), channels_);
   }
-  batch.settle();
 }
 
 void Relighter::applyToGrey(uint8_t* pixels, const float* changes, int count) const {

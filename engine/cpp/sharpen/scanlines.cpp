@@ -7,15 +7,15 @@
 namespace likeness::sharpen {
 namespace {
 
-constexpr size_t kBandBytes = 512 << 10;
+constexpr size_t kSaveBandBytes = 256 << 10;
 constexpr uint8_t kNoFilter = 0, kPaethFilter = 4;
 
 class Bands : public PngRows {
  public:
-  explicit Bands(const Pixels& shape)
+  Bands(const Pixels& shape, size_t bandBytes)
       : height_(shape.height),
         lineBytes_(shape.rowBytes() + 1),
-        band_(std::clamp<size_t>(kBandBytes / lineBytes_, 1, shape.height) * lineBytes_) {}
+        band_(std::clamp<size_t>(bandBytes / lineBytes_, 1, shape.height) * lineBytes_) {}
 
   std::optional<std::span<const uint8_t>> next() override {
     if (!band_) return std::nullopt;
@@ -40,7 +40,7 @@ class Bands : public PngRows {
 class PlainBands : public Bands {
  public:
   explicit PlainBands(std::shared_ptr<const Pixels> picture)
-      : Bands(*picture), picture_(std::move(picture)) {}
+      : Bands(*picture, SIZE_MAX), picture_(std::move(picture)) {}
 
  private:
   bool writeLine(int row, uint8_t* line) override {
@@ -71,7 +71,7 @@ void filterPaeth(const uint8_t* __restrict row, const uint8_t* __restrict above,
 class PaintedBands : public Bands {
  public:
   PaintedBands(const Pixels& photo, Painter painter)
-      : Bands(photo),
+      : Bands(photo, kSaveBandBytes),
         photo_(photo),
         painter_(std::move(painter)),
         rows_(2 * (photo.rowBytes() + photo.channels)) {

@@ -8,7 +8,8 @@
 
 namespace likeness::sharpen {
 
-// A finished picture, unfiltered, since a preview is not compressed. Null for no picture.
+// A finished picture, unfiltered and as one band, since a preview is not compressed. Null for no
+// picture.
 std::unique_ptr<PngRows> plainScanlines(std::shared_ptr<const Pixels> picture);
 
 // The photo, painted and filtered as its rows are asked for.

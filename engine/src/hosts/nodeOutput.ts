@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { closeSync, fsyncSync, openSync, rmSync, writeFileSync } from 'node:fs';
-import { rm } from 'node:fs/promises';
+import { closeSync, fsyncSync, openSync, unlinkSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { constants, crc32, createDeflate, deflateSync } from 'node:zlib';
@@ -9,13 +8,36 @@ import { hostFailure } from '../photoError';
 import { chunkParts, PNG_END } from '../png/chunks';
 import type { WasmCore } from './wasmCore';
 
+type Bands = Iterable<Uint8Array>;
+type Take = (piece: Uint8Array) => void;
+
 // Filtered photo rows hold few repeats but runs, so looking for others costs time and gains little.
-const SAVE_DEFLATE = { strategy: constants.Z_RLE, level: 1, memLevel: 9, chunkSize: 1 << 20 };
+const SAVE_DEFLATE = { strategy: constants.Z_RLE, level: 1, memLevel: 9, chunkSize: 1 << 18 };
 
 /** Deflate reads a band later, by when the core may have moved its memory. */
-function* copies(bands: Iterable<Uint8Array>) {
+function* copied(bands: Bands) {
+  let copy = new Uint8Array();
   for (const band of bands) {
-    yield band.slice();
+    copy = copy.length === band.length ? copy : new Uint8Array(band.length);
+    copy.set(band);
+    yield copy;
+  }
+}
+
+// With no room to queue, the stream finishes one band before the next overwrites it.
+const ONE_AT_A_TIME = { writableHighWaterMark: 1 };
+
+const compress = (bands: Bands, take: Take) =>
+  pipeline(copied(bands), createDeflate({ ...SAVE_DEFLATE, ...ONE_AT_A_TIME }), async pieces => {
+    for await (const piece of pieces) {
+      take(piece);
+    }
+  });
+
+/** A preview is one band, and one call here costs less than a stream's turns. */
+function store(bands: Bands, take: Take) {
+  for (const rows of bands) {
+    take(deflateSync(rows, { level: 0, chunkSize: rows.length + 1024 }));
   }
 }
 
@@ -25,44 +47,39 @@ function asHostFailure(error: unknown) {
   return syscall ? hostFailure(isFull ? 'disk-full' : 'write-failed') : error;
 }
 
-export function nodeOutput(core: WasmCore, folder: string): HostOutput {
-  return {
-    async writePng(photo, { drawing, head, compress }, onProgress) {
-      // Not .png, so that a killed process leaves nothing that looks like a photo.
-      const path = join(folder, `likeness-${randomUUID()}.part`);
-      let file: number | undefined;
-      const write = (bytes: Uint8Array) => writeFileSync(file!, bytes);
-      const writeData = (bytes: Uint8Array) => chunkParts('IDAT', bytes, crc32).forEach(write);
+function remove(path: string) {
+  try {
+    unlinkSync(path);
+  } catch {
+    // It was never made or has been moved into place, and no caller could do more.
+  }
+}
+
+export const nodeOutput = (core: WasmCore, folder: string): HostOutput => ({
+  async writePng(photo, request, onProgress) {
+    // Not .png, so that a killed process leaves nothing that looks like a photo.
+    const path = join(folder, `likeness-${randomUUID()}.part`);
+    try {
+      const file = openSync(path, 'wx');
       try {
-        file = openSync(path, 'wx');
-        write(new Uint8Array(head));
-        const bands = copies(core.bands(photo, drawing, onProgress));
-        if (compress) {
-          await pipeline(bands, createDeflate(SAVE_DEFLATE), async pieces => {
-            for await (const piece of pieces) {
-              writeData(piece);
-            }
-          });
-        } else {
-          const rows = Buffer.concat([...bands]);
-          writeData(deflateSync(rows, { level: 0, chunkSize: rows.length + 1024 }));
-        }
+        const write: Take = bytes => writeFileSync(file, bytes);
+        write(new Uint8Array(request.head));
+        const bands = core.bands(photo, request.drawing, onProgress);
+        await (request.compress ? compress : store)(bands, piece =>
+          chunkParts('IDAT', piece, crc32).forEach(write),
+        );
         write(PNG_END);
-        if (compress) {
+        if (request.compress) {
           fsyncSync(file);
         }
-        return path;
-      } catch (error) {
-        if (file !== undefined) {
-          rmSync(path, { force: true });
-        }
-        throw asHostFailure(error);
       } finally {
-        if (file !== undefined) {
-          closeSync(file);
-        }
+        closeSync(file);
       }
-    },
-    removeFile: path => rm(path, { force: true }),
-  };
-}
+      return path;
+    } catch (error) {
+      remove(path);
+      throw asHostFailure(error);
+    }
+  },
+  removeFile: async path => remove(path),
+});

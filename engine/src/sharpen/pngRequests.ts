@@ -39,9 +39,9 @@ function checkView({ region, size }: View, photo: Size) {
   }
 }
 
-export function pngRequests(photo: LoadedPhoto & { colourChunks?: Uint8Array[] }): PngRequests {
+export function pngRequests(photo: LoadedPhoto): PngRequests {
   const { width, height, channels, profile, exif } = photo;
-  const colourChunks = [...(photo.colourChunks ?? []), ...(profile ? [profileChunk(profile)] : [])];
+  const colourChunks = [...photo.colourChunks, ...(profile ? [profileChunk(profile)] : [])];
 
   function request(faces: FaceStrength[], view: View, isSave: boolean): PngRequest {
     faces.forEach(checkFace);
