@@ -64,7 +64,7 @@ export const text = {
       "The sample is a public-domain photograph of an expedition in 1897, from the Gramps project's examples.",
     recent: 'Recent',
     emptyTitle: 'No photos yet',
-    emptyHint: 'Choose a scan or a snapshot of an old print. It will be here when you come back.',
+    emptyHint: 'Choose a scan or a snapshot of an old print to bring its faces into focus.',
     faces,
     project: (count: number, date: string) => `Photo with ${faces(count)}, opened ${date}`,
     remove: 'Remove',

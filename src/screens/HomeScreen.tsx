@@ -36,19 +36,20 @@ const HomeScreen: React.FC<ScreenProps<'Home'>> = ({ navigation }) => {
       <Card>
         <AppText variant="title">{text.home.headline}</AppText>
         <AppText tone="inkSoft">{text.home.promise}</AppText>
-        {projects.length > 0 && chooseButton}
+        {chooseButton}
       </Card>
-      {projects.length > 0 && (
-        <AppText variant="title" role="heading">
-          {text.home.recent}
-        </AppText>
-      )}
+      <AppText variant="title" role="heading">
+        {text.home.recent}
+      </AppText>
     </View>
   );
 
   const empty = (
     <Message icon="image-portrait" title={text.home.emptyTitle} body={text.home.emptyHint}>
       {chooseButton}
+      <AppText variant="small" tone="inkSoft" centred>
+        {text.home.promise}
+      </AppText>
       {chooseSample && (
         <>
           <PillButton kind="plain" label={text.home.sample} onPress={chooseSample} />
@@ -85,7 +86,7 @@ const HomeScreen: React.FC<ScreenProps<'Home'>> = ({ navigation }) => {
         data={projects}
         numColumns={columns}
         contentContainerStyle={styles.list}
-        ListHeaderComponent={entry}
+        ListHeaderComponent={projects.length > 0 ? entry : undefined}
         ListEmptyComponent={<View style={styles.empty}>{empty}</View>}
         renderItem={({ item }) => (
           <View style={[styles.cell, { width: `${100 / columns}%` }]}>

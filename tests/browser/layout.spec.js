@@ -58,8 +58,10 @@ async function visitEveryScreen(app, inspect) {
   // The search is held up, so that its screen stays in sight.
   await app.page.evaluate(() => {
     const post = MessagePort.prototype.postMessage;
+    const resumed = new Promise(resolve => (window.resume = resolve));
     MessagePort.prototype.postMessage = function (...message) {
-      window.resume = () => (MessagePort.prototype.postMessage = post).apply(this, message);
+      const send = () => post.apply(this, message);
+      return message[0]?.type === 'APPLY' ? resumed.then(send) : send();
     };
   });
   await app.choose(await threeFaces());
@@ -141,4 +143,13 @@ test('every screen has its labels, roles and contrast', async ({ app, page }) =>
     const faults = violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
     expect.soft([...faults, ...(await page.evaluate(findLayoutFaults))], name).toEqual([]);
   });
+});
+
+test('the layout check notices text that is cut off', async ({ app, page }) => {
+  await app.button('Choose photo').evaluate(({ style }) => (style.maxWidth = '20px'));
+  await page.addStyleTag({
+    content: '* { white-space: nowrap !important; flex-shrink: 0 !important }',
+  });
+  await app.text('Choose photo').evaluate(({ style }) => (style.maxWidth = 'none'));
+  expect(await page.evaluate(findLayoutFaults)).toContain('clipped: Choose photo');
 });

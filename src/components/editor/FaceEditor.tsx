@@ -20,6 +20,8 @@ import StrengthDial from './StrengthDial';
 
 /** The width that the three tools need for their labels at the usual text size. */
 const TOOLS_WIDTH = 350;
+/** Below this height the tools take the title's place, to leave the photo more room. */
+const SHORT_SCREEN = 640;
 
 interface Props {
   photo: Photo;
@@ -32,37 +34,47 @@ const FaceEditor: React.FC<Props> = ({ photo, project, onSave }) => {
   const [isComparing, setIsComparing] = useState(false);
   const [isSplit, setIsSplit] = useState(false);
   const [isAskingForMissing, setIsAskingForMissing] = useState(false);
-  const iconOnly = useWindowDimensions().width < TOOLS_WIDTH * useTextScale();
+  const { width, height } = useWindowDimensions();
+  const isShort = height < SHORT_SCREEN;
+  const iconOnly = width < TOOLS_WIDTH * useTextScale() || isShort;
   const { faces } = project;
   const shared = { photo, faces, originalFaces, onSelect: editing.select };
 
+  const tools = (
+    <View style={styles.tools}>
+      <Chip
+        icon={isCloseUp ? 'image' : 'magnifying-glass-plus'}
+        label={isCloseUp ? text.editor.wholePhoto : text.editor.closeUp}
+        iconOnly={iconOnly}
+        onPress={editing.toggleCloseUp}
+      />
+      <CompareChip isOn={isComparing} iconOnly={iconOnly} onChange={setIsComparing} />
+      <Chip
+        role="switch"
+        aria-checked={isSplit}
+        icon="table-columns"
+        label={text.editor.split}
+        isOn={isSplit}
+        iconOnly={iconOnly}
+        onPress={() => setIsSplit(!isSplit)}
+      />
+    </View>
+  );
+
   return (
     <>
-      <TopBar title={text.editor.faceOf(selected.index, faces.length)} />
+      {isShort ? (
+        <TopBar>{tools}</TopBar>
+      ) : (
+        <TopBar title={text.editor.faceOf(selected.index, faces.length)} />
+      )}
       <Stage
         {...shared}
         selected={selected}
         isCloseUp={isCloseUp}
         showing={isComparing ? 'original' : isSplit ? 'split' : 'sharpened'}
       />
-      <View style={styles.tools}>
-        <Chip
-          icon={isCloseUp ? 'image' : 'magnifying-glass-plus'}
-          label={isCloseUp ? text.editor.wholePhoto : text.editor.closeUp}
-          iconOnly={iconOnly}
-          onPress={editing.toggleCloseUp}
-        />
-        <CompareChip isOn={isComparing} iconOnly={iconOnly} onChange={setIsComparing} />
-        <Chip
-          role="switch"
-          aria-checked={isSplit}
-          icon="table-columns"
-          label={text.editor.split}
-          isOn={isSplit}
-          iconOnly={iconOnly}
-          onPress={() => setIsSplit(!isSplit)}
-        />
-      </View>
+      {!isShort && <View style={styles.toolRow}>{tools}</View>}
       <Sheet footer={<PillButton label={text.editor.save} onPress={onSave} />}>
         {photo.notices.map(notice => (
           <AppText key={notice} variant="small" tone="caution">
@@ -93,7 +105,8 @@ const FaceEditor: React.FC<Props> = ({ photo, project, onSave }) => {
 };
 
 const styles = StyleSheet.create({
-  tools: { flexDirection: 'row', justifyContent: 'center', gap: space.small, padding: space.small },
+  tools: { flexDirection: 'row', justifyContent: 'center', gap: space.small },
+  toolRow: { padding: space.small },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -58,9 +58,13 @@ export function drive(page) {
 
     /** The bytes of the picture on show: `sharpened` or `original`. */
     async shown(name) {
-      const bytes = await picture(name).evaluate(async image =>
-        new Uint8Array(await (await fetch(image.src)).arrayBuffer()).toBase64(),
-      );
+      let bytes;
+      // A frame that is being replaced can't be fetched any more.
+      await expect(async () => {
+        bytes = await picture(name).evaluate(async image =>
+          new Uint8Array(await (await fetch(image.src)).arrayBuffer()).toBase64(),
+        );
+      }).toPass();
       return Buffer.from(bytes, 'base64');
     },
 
