@@ -9,6 +9,7 @@ import { nodeOutput } from '../../engine/src/hosts/nodeOutput';
 import { loadWasmCore } from '../../engine/src/hosts/wasmCore';
 import { fixture } from '../support/fixtures';
 import { scratchFolder } from '../support/scratch';
+import { cleanPixels, imageOf } from '../support/variants/pictures';
 import {
   BUILD_TIMEOUT,
   buildProgram,
@@ -81,9 +82,12 @@ describe('the core, compiled as for the phones', () => {
 
   beforeAll(async () => {
     const engine = await recordingEngine(calls, answers);
+    // Small, since qemu runs the network hundreds of times slower than a processor does.
     const photos = {
-      'colour.jpg': sharp(fixture('hopper.jpg')).resize(160).withIccProfile('p3'),
-      'grey.jpg': sharp(fixture('expedition-1897.jpg')).resize(480).greyscale(),
+      'colour.jpg': sharp(fixture('hopper.jpg')).resize(96).withIccProfile('p3'),
+      'grey.jpg': imageOf(await cleanPixels())
+        .resize(160)
+        .greyscale(),
     };
     for (const [name, image] of Object.entries(photos)) {
       await image.toFile(join(folder, name));

@@ -53,7 +53,7 @@ describe('the engine as a Turbo Module, under JSI and sanitizers', () => {
   test.each([
     [
       'a group in grey',
-      () => make('group.jpg', sharp(fixture('expedition-1897.jpg')).resize(640).greyscale()),
+      () => make('group.jpg', sharp(fixture('expedition-1897.jpg')).resize(480).greyscale()),
     ],
     ['a turned Display P3 portrait', () => make('turned.jpg', turnedP3())],
   ])('opens, detects, previews and saves %s exactly as WebAssembly does', async (_, create) => {
