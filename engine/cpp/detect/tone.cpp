@@ -13,7 +13,7 @@ constexpr int kCell = 8;
 // Keeps the grain of an empty sky from being stretched into shapes.
 constexpr float kLeastDeviation = 0.06f;
 // Skin's red, green and blue over its brightness.
-constexpr F32x4 kSkin{1.22f, 0.93f, 0.78f, 0};
+constexpr F32x4 kSkin{1.16f, 0.82f, 0.65f, 0};
 
 inline float brightness(const float* rgb) {
   return 0.299f * rgb[0] + 0.587f * rgb[1] + 0.114f * rgb[2];

@@ -13,7 +13,7 @@ const MOST_FACES = 5;
  * a sharp one has shading, and a black-and-white one is always given the benefit of the doubt.
  */
 const isFlatColour = ({ shading, outline, colour }: Texture) =>
-  colour >= 15 && outline >= 50 && outline >= 20 * (shading + 1);
+  colour >= 15 && outline >= 55 && outline >= 13 * (shading + 1);
 
 /** Whether most of the surest faces are drawn. One cartoon on a shirt doesn't refuse a photo. */
 export async function isArtwork(host: EngineHost, photo: Handle, faces: Sighting[]) {

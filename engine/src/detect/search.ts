@@ -2,6 +2,7 @@ import type { EngineHost } from '../host';
 import type { LoadedPhoto } from '../open/loadPhoto';
 import type { Detection, SearchOptions } from '../types';
 import { isArtwork } from './artwork';
+import { SURE } from './company';
 import { faceBox } from './faceBox';
 import { createLooker } from './looking';
 import { QUARTER_TURN } from './requests';
@@ -9,8 +10,6 @@ import { createSurvey, type Survey } from './survey';
 
 /** The model also sees faces that are upside down, but seldom this surely. */
 const CONVINCING = 0.82;
-/** Three more turns are three more chances of a false face, so a turned print needs this. */
-const CONVINCING_TURNED = 0.68;
 
 /** The scores of the faces that stand the way that the survey looks. */
 const standingScores = ({ faces, turn }: Survey) =>
@@ -44,13 +43,18 @@ export async function searchPhoto(
     for (const turn of [1, 3, 2]) {
       const turned = createSurvey(look, photo, turn);
       await turned.overview(stage(0.12));
-      if (hasFaceOf(CONVINCING_TURNED, turned) && evidence(turned) > evidence(chosen)) {
+      // Each turn is another chance of a false face, so a doubtful one can't turn the print.
+      if (hasFaceOf(SURE, turned) && evidence(turned) > evidence(chosen)) {
         chosen = turned;
       }
     }
   }
-  await chosen.refine(stage(0.99));
-  const faces = (await isArtwork(host, photo.handle, chosen.faces())) ? [] : chosen.faces();
+  const isRefused = () => isArtwork(host, photo.handle, chosen.faces());
+  // A cartoon's face is often doubtful, which would start the longest search for nothing.
+  if (!(await isRefused())) {
+    await chosen.refine(stage(0.99));
+  }
+  const faces = (await isRefused()) ? [] : chosen.faces();
   onProgress?.(1);
   return faces.map(face => ({ box: faceBox(face, photo), confidence: face.score }));
 }

@@ -1,0 +1,103 @@
+import sharp from 'sharp';
+import { overlap } from '../../../engine/src/detect/selectFaces';
+import { tally } from '../../../scripts/bench/detect/scenes';
+import { EXPEDITION, faceFinder, HOPPER, picture } from './pictures';
+
+const { facesIn } = faceFinder();
+const hopper = () => picture('hopper.jpg').resize(256);
+const allOf = truth => ({ found: truth.length, falseBoxes: 0 });
+
+async function grainy() {
+  const { data, info } = await hopper().greyscale().raw().toBuffer({ resolveWithObject: true });
+  let seed = 1;
+  const noise = () => ((seed = (seed * 48271) % 2147483647) % 61) - 30;
+  return sharp(
+    Uint8ClampedArray.from(data, value => value + noise()),
+    { raw: info },
+  );
+}
+
+const SCRATCHES = `<svg width="256" height="300"><path stroke="white" stroke-width="2"
+  d="M90 0L150 300M0 90L256 140M170 0L120 200"/></svg>`;
+
+describe('old prints', () => {
+  test('the sample photo gives its five men from left to right, hairline to chin', async () => {
+    const faces = await facesIn(picture('expedition-1897.jpg'));
+    expect(faces.map(({ index }) => index)).toEqual([1, 2, 3, 4, 5]);
+    faces.forEach(({ box, confidence }, position) => {
+      expect(overlap(box, EXPEDITION[position])).toBeGreaterThan(0.45);
+      expect(confidence).toBeGreaterThan(0.55);
+      expect(confidence).toBeLessThan(1);
+    });
+  });
+
+  test.each(['andersson.jpg', 'dahlgren.jpg', 'claudet.png'])('%s has one face', async name => {
+    expect(await facesIn(picture(name))).toHaveLength(1);
+  });
+
+  test.each([
+    ['faded', () => hopper().greyscale().linear(0.2, 170)],
+    ['dark', () => hopper().linear(0.2, 0)],
+    ['sepia', () => hopper().tint('#a07850')],
+    ['green with age', () => hopper().linear([0.5, 0.9, 0.7], [20, 40, 30])],
+    ['grainy', grainy],
+    ['scratched', () => hopper().composite([{ input: Buffer.from(SCRATCHES) }])],
+    ['grey with alpha', () => hopper().toColourspace('b-w').ensureAlpha(0.8)],
+  ])('a portrait that is %s keeps its one box', async (_, make) => {
+    expect(tally(await facesIn(await make()), HOPPER)).toEqual(allOf(HOPPER));
+  });
+
+  test('heads cheek to cheek get a box each', async () => {
+    const head = picture('collins.png').extract({ left: 175, top: 10, width: 100, height: 230 });
+    const pair = head.extend({ right: 100, extendWith: 'mirror' });
+    const faces = await facesIn(pair);
+    expect(faces.map(({ box }) => Math.round(box.x + box.w / 2))).toEqual([0, 1]);
+  });
+
+  test('a clear face is surer than a ruined one', async () => {
+    const [[clear], [ruined]] = [await facesIn(hopper()), await facesIn(hopper().blur(6))];
+    expect(clear.confidence).toBeGreaterThan(ruined.confidence + 0.03);
+  });
+
+  test('a photo without people has no face', async () => {
+    expect(await facesIn(picture('coffee.png'))).toEqual([]);
+  });
+});
+
+describe('turns', () => {
+  const clockwise = ({ x, y, w, h }) => ({ x: 1 - y - h, y: x, w: h, h: w });
+
+  test.each([1, 2, 3])('a print turned by %i quarters gives boxes where it lies', async turns => {
+    const truth = Array.from({ length: turns }).reduce(boxes => boxes.map(clockwise), EXPEDITION);
+    const faces = await facesIn(picture('expedition-1897.jpg').rotate(90 * turns));
+    expect(tally(faces, truth)).toEqual(allOf(truth));
+  });
+
+  test.each([-50, 30, 135])('a head tilted by %i degrees is found', async degrees => {
+    const square = await picture('hopper.jpg')
+      .extract({ left: 54, top: 10, width: 420, height: 420 })
+      .toBuffer();
+    const faces = await facesIn(sharp(square).resize(200).rotate(degrees));
+    expect(faces).toHaveLength(1);
+    const { x, y, w, h } = faces[0].box;
+    expect(Math.hypot(x + w / 2 - 0.5, y + h / 2 - 0.5)).toBeLessThan(0.08);
+  });
+});
+
+describe('a long search', () => {
+  test('reports progress that rises to 1', async () => {
+    const shares = [];
+    await facesIn(picture('coffee.png').resize(300), { onProgress: share => shares.push(share) });
+    expect(new Set(shares).size).toBeGreaterThan(4);
+    shares.slice(1).forEach((share, last) => expect(share).toBeGreaterThan(shares[last] - 1e-9));
+    expect(shares.at(-1)).toBe(1);
+  });
+
+  test('stops at the next step when cancelled', async () => {
+    const controller = new AbortController();
+    const onProgress = jest.fn(() => controller.abort());
+    const search = facesIn(picture('coffee.png'), { signal: controller.signal, onProgress });
+    await expect(search).rejects.toMatchObject({ code: 'cancelled' });
+    expect(onProgress).toHaveBeenCalledTimes(1);
+  });
+});
