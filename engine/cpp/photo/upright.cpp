@@ -23,10 +23,16 @@ void reverseRows(Pixels& pixels) {
   }
 }
 
+// Not inlined: WebAssembly engines optimise a function between its calls, never during one.
+template <int kChannels>
+[[gnu::noinline]] void copyColumn(uint8_t* to, const uint8_t* from, ptrdiff_t step, int length) {
+  for (int x = 0; x < length; x++) std::memcpy(to + x * kChannels, from + x * step, kChannels);
+}
+
 // Stored columns become rows. It goes a strip at a time, so that the rows being read stay cached.
 template <int kChannels>
 bool transposePixels(Pixels& stored, bool fromRight, bool fromBottom) {
-  constexpr int kStrip = 64;
+  constexpr int kStrip = 256;
   Pixels upright{stored.height, stored.width, kChannels,
                  Buffer<uint8_t>(stored.rowBytes() * stored.height)};
   if (!upright.bytes) return false;
@@ -36,8 +42,7 @@ bool transposePixels(Pixels& stored, bool fromRight, bool fromBottom) {
     const uint8_t* firstRow = stored.row(fromBottom ? stored.height - 1 - left : left);
     for (int y = 0; y < upright.height; y++) {
       const uint8_t* from = firstRow + (fromRight ? stored.width - 1 - y : y) * kChannels;
-      uint8_t* to = upright.row(y) + left * kChannels;
-      for (int x = 0; x < length; x++) std::memcpy(to + x * kChannels, from + x * step, kChannels);
+      copyColumn<kChannels>(upright.row(y) + left * kChannels, from, step, length);
     }
   }
   stored = std::move(upright);
