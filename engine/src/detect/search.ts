@@ -23,6 +23,9 @@ const hasFaceOf = (least: number, survey: Survey) =>
 const evidence = (survey: Survey) =>
   standingScores(survey).reduce((sum, score) => sum + score ** 6, 0);
 
+/** JavaScript engines differ in the last bit of exp and cos, which must not show in the result. */
+const rounded = (value: number) => Math.round(value * 1e6) / 1e6;
+
 export async function searchPhoto(
   host: EngineHost,
   photo: LoadedPhoto,
@@ -56,5 +59,9 @@ export async function searchPhoto(
   }
   const faces = (await isRefused()) ? [] : chosen.faces();
   onProgress?.(1);
-  return faces.map(face => ({ box: faceBox(face, photo), confidence: face.score }));
+  return faces.map(face => {
+    const { x, y, w, h } = faceBox(face, photo);
+    const box = { x: rounded(x), y: rounded(y), w: rounded(w), h: rounded(h) };
+    return { box, confidence: rounded(face.score) };
+  });
 }
