@@ -111,7 +111,7 @@ export const text = {
     missingBody: `${detectionAdvice}\n\n${detectionLimits}`,
     save: 'Save',
     notices: {
-      reduced: 'This photo is too large for the free memory, so it was reduced to 4096 px.',
+      reduced: 'This photo is very large, so it was reduced to 4096 px on its long edge.',
       'deep-colour': 'This photo has more than 8 bits a channel. It opens and saves with 8.',
       cmyk: 'This is a CMYK file for print. It opens and saves as RGB.',
     } satisfies Record<Notice, string>,

@@ -1,19 +1,32 @@
 import type { FaceStrength, Photo, PngFile, View } from 'likeness-engine';
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
+
+/** The shown frame and two that are loading. More would only queue up behind them. */
+const MOST_FRAMES = 3;
 
 interface Frame {
   file: PngFile;
-  faces: FaceStrength[];
+  isLoaded: boolean;
+}
+
+/** Releases the files that came before `kept`, or all of them. */
+function releaseOlder(files: Set<PngFile>, kept?: PngFile) {
+  for (const file of files) {
+    if (file === kept) {
+      return;
+    }
+    files.delete(file);
+    file.release();
+  }
 }
 
 /**
- * Keeps a preview up with `faces`. One frame is under way at a time, always for the newest
- * strengths, and it replaces the shown one only once it has loaded. `view` must not change.
+ * Keeps a preview up with `faces`. One frame is drawn at a time, always for the newest strengths,
+ * and once it has loaded it replaces all older ones. `view` must not change.
  */
 export function useLivePreview(photo: Photo, faces: FaceStrength[], view: View) {
-  const [shown, setShown] = useState<Frame>();
-  const [incoming, setIncoming] = useState<Frame>();
-  const [failedFaces, setFailedFaces] = useState<FaceStrength[]>();
+  const [frames, setFrames] = useState<Frame[]>([]);
+  const [drawn, setDrawn] = useState<{ faces: FaceStrength[]; hasFailed: boolean }>();
   const isDrawing = useRef(false);
   const held = useRef<Set<PngFile> | null>(null);
 
@@ -21,43 +34,46 @@ export function useLivePreview(photo: Photo, faces: FaceStrength[], view: View) 
     const files = (held.current = new Set<PngFile>());
     return () => {
       held.current = null;
-      files.forEach(file => file.release());
+      releaseOlder(files);
     };
   }, []);
 
+  const hasRoom = frames.length < MOST_FRAMES;
   useEffect(() => {
-    if (isDrawing.current || faces === shown?.faces || faces === failedFaces) {
+    if (isDrawing.current || !hasRoom || faces === drawn?.faces) {
       return;
     }
+    const finish = (file?: PngFile) => {
+      if (file && held.current?.add(file)) {
+        setFrames(older => [...older, { file, isLoaded: false }]);
+      } else {
+        file?.release();
+      }
+      isDrawing.current = false;
+      setDrawn({ faces, hasFailed: !file });
+    };
     isDrawing.current = true;
-    photo.preview(faces, view).then(
-      file => (held.current?.add(file) ? setIncoming({ file, faces }) : file.release()),
-      () => {
-        isDrawing.current = false;
-        setFailedFaces(faces);
-      },
-    );
-  }, [photo, faces, view, shown, failedFaces]);
+    photo.preview(faces, view).then(finish, () => finish());
+  }, [photo, faces, view, drawn, hasRoom]);
 
-  function settle(dropped: Frame | undefined) {
-    if (dropped && held.current?.delete(dropped.file)) {
-      dropped.file.release();
+  const handleLoad = useCallback((file: PngFile) => {
+    if (held.current?.has(file)) {
+      releaseOlder(held.current, file);
+      setFrames(all => [
+        { file, isLoaded: true },
+        ...all.slice(all.findIndex(frame => frame.file === file) + 1),
+      ]);
     }
-    isDrawing.current = false;
-    setIncoming(undefined);
-  }
+  }, []);
 
-  return {
-    shownUri: shown?.file.uri,
-    incomingUri: incoming?.file.uri,
-    hasFailed: faces === failedFaces && faces !== shown?.faces,
-    handleLoad() {
-      settle(shown);
-      setShown(incoming);
-    },
-    handleError() {
-      settle(incoming);
-      setFailedFaces(incoming?.faces);
-    },
-  };
+  // Showing nothing is better than showing a strength that is no longer set.
+  const handleError = useCallback((file: PngFile) => {
+    if (held.current?.has(file)) {
+      releaseOlder(held.current);
+      setFrames([]);
+      setDrawn(last => last && { ...last, hasFailed: true });
+    }
+  }, []);
+
+  return { frames, hasFailed: drawn?.hasFailed ?? false, handleLoad, handleError };
 }

@@ -41,9 +41,10 @@ const grown = (box: Box, photo: Size, factor: number, smallest = 0): Size => ({
 export const wholeView = ({ width, height }: Size) =>
   viewOf({ left: 0, top: 0, width, height }, WHOLE_PHOTO_EDGE);
 
-export function closeUpView(box: Box, photo: Size, stage: Size) {
+export function closeUpView(box: Box, photo: Size, stage: Size, pixelRatio: number) {
   const least = grown(box, photo, CLOSE_UP_CONTEXT, SMALLEST_CLOSE_UP);
-  return viewOf(around(box, photo, least, stage), CLOSE_UP_EDGE);
+  const screenEdge = Math.max(stage.width, stage.height) * pixelRatio;
+  return viewOf(around(box, photo, least, stage), Math.min(CLOSE_UP_EDGE, screenEdge));
 }
 
 export function thumbnailView(box: Box, photo: Size) {

@@ -1,4 +1,4 @@
-import { Zlib } from 'fflate';
+import { zlibSync } from 'fflate';
 import type { HostOutput } from '../host';
 import { chunkParts, PNG_END } from '../png/chunks';
 import type { WasmCore } from './wasmCore';
@@ -18,13 +18,11 @@ const compressed: Deflate = async (bands, take) => {
   await Promise.all([feed(), readable.pipeTo(new WritableStream({ write: take }))]);
 };
 
-// CompressionStream has no level that only stores.
+// CompressionStream has no level that only stores. A preview is one band.
 const stored: Deflate = async (bands, take) => {
-  const zlib = new Zlib({ level: 0 }, piece => take(piece as Bytes));
-  for (const band of bands) {
-    zlib.push(band);
+  for (const rows of bands) {
+    take(zlibSync(rows, { level: 0 }) as Bytes);
   }
-  zlib.push(new Uint8Array(), true);
 };
 
 export const browserOutput = (core: WasmCore): HostOutput => ({

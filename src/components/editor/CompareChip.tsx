@@ -3,6 +3,8 @@ import { text } from '../../config/text';
 import Chip from '../Chip';
 
 const ACTIONS = [{ name: 'activate' }];
+// A browser's Pressable otherwise waits 50 ms.
+const AT_ONCE: object = { delayPressIn: 0 };
 
 interface Props {
   isOn: boolean;
@@ -31,6 +33,7 @@ const CompareChip: React.FC<Props> = ({ isOn, iconOnly, onChange }) => {
       accessibilityActions={ACTIONS}
       isOn={isOn}
       iconOnly={iconOnly}
+      {...AT_ONCE}
       onPressIn={handlePressIn}
       onPressOut={() => onChange(false)}
       onPress={handlePress}

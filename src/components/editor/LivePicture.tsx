@@ -1,10 +1,11 @@
 import type { FaceStrength, Photo, Size, View as PhotoView } from 'likeness-engine';
 import React, { useEffect, useEffectEvent } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { text } from '../../config/text';
 import { palette } from '../../config/theme';
 import { useLivePreview } from '../../hooks/useLivePreview';
 import AppText from '../AppText';
+import FrameImage from './FrameImage';
 
 interface Props {
   photo: Photo;
@@ -16,11 +17,10 @@ interface Props {
   onReady?(): void;
 }
 
-/** Two stacked images, since changing one's source blinks on Android and lags on iOS. */
+/** Stacked images, since changing one's source blinks on Android and lags on iOS. */
 const LivePicture: React.FC<Props> = ({ photo, faces, view, frame, testID, onReady }) => {
-  const preview = useLivePreview(photo, faces, view);
-  const { shownUri, incomingUri, hasFailed } = preview;
-  const isReady = shownUri !== undefined || hasFailed;
+  const { frames, hasFailed, handleLoad, handleError } = useLivePreview(photo, faces, view);
+  const isReady = frames[0]?.isLoaded || hasFailed;
   const handleReady = useEffectEvent(() => onReady?.());
 
   useEffect(() => {
@@ -29,20 +29,6 @@ const LivePicture: React.FC<Props> = ({ photo, faces, view, frame, testID, onRea
     }
   }, [isReady]);
 
-  const layer = (uri: string | undefined, isShown: boolean) =>
-    uri && (
-      <Image
-        key={uri}
-        testID={isShown ? testID : undefined}
-        source={{ uri }}
-        fadeDuration={0}
-        resizeMethod="none"
-        style={[styles.layer, frame, !isShown && styles.hidden]}
-        onLoad={isShown ? undefined : preview.handleLoad}
-        onError={isShown ? undefined : preview.handleError}
-      />
-    );
-
   return (
     <View style={[styles.picture, frame]}>
       {hasFailed ? (
@@ -50,7 +36,17 @@ const LivePicture: React.FC<Props> = ({ photo, faces, view, frame, testID, onRea
           {text.editor.previewFailed}
         </AppText>
       ) : (
-        [layer(shownUri, true), layer(incomingUri, false)]
+        frames.map(({ file, isLoaded }) => (
+          <FrameImage
+            key={file.uri}
+            file={file}
+            isLoaded={isLoaded}
+            size={frame}
+            testID={testID}
+            onLoad={handleLoad}
+            onError={handleError}
+          />
+        ))
       )}
     </View>
   );
@@ -59,8 +55,6 @@ const LivePicture: React.FC<Props> = ({ photo, faces, view, frame, testID, onRea
 const styles = StyleSheet.create({
   // Opaque, so that a photo with transparent parts hides the picture beneath it.
   picture: { justifyContent: 'center', backgroundColor: palette.stage, pointerEvents: 'none' },
-  layer: { position: 'absolute', top: 0, left: 0 },
-  hidden: { opacity: 0 },
 });
 
 export default LivePicture;

@@ -1,6 +1,6 @@
 import type { Box, Photo, Size } from 'likeness-engine';
 import React, { useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import { text } from '../../config/text';
 import { palette, radius, space } from '../../config/theme';
 import { useSize } from '../../hooks/useSize';
@@ -28,7 +28,10 @@ const Stage: React.FC<Props> = props => {
   const [split, setSplit] = useState(50);
   const boxes = useMemo(() => originalFaces.map(({ box }) => box), [originalFaces]);
   const wanted = useMemo(() => {
-    const view = stage && isCloseUp ? closeUpView(selected.box, photo, stage) : wholeView(photo);
+    const view =
+      stage && isCloseUp
+        ? closeUpView(selected.box, photo, stage, PixelRatio.get())
+        : wholeView(photo);
     return { key: JSON.stringify([view, isCloseUp]), view, isCloseUp };
   }, [photo, selected.box, isCloseUp, stage]);
   const [shown, setShown] = useState<typeof wanted>();

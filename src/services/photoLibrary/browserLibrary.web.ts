@@ -6,9 +6,13 @@ const SAMPLE_ID = 'sample';
 /** Holds `denied` to refuse saves, as a phone can. */
 const ADDING_KEY = 'stand-in-photo-library/adding';
 const THUMBNAIL_WIDTH = 480;
+const DOWNLOAD_START_MS = 60_000;
 
 function chooseFile() {
-  const input = Object.assign(document.createElement('input'), { type: 'file', accept: 'image/*' });
+  const input = Object.assign(document.createElement('input'), {
+    type: 'file',
+    accept: 'image/*,.heic,.heif',
+  });
   return new Promise<File | undefined>(resolve => {
     input.onchange = input.oncancel = () => resolve(input.files?.[0]);
     input.click();
@@ -81,7 +85,10 @@ export async function createBrowserLibrary(): Promise<PhotoLibrary> {
         throw new LibraryError('add-denied');
       }
       const name = `Likeness ${new Date().toISOString().slice(0, 19).replace(/[T:]/g, '-')}.png`;
-      Object.assign(document.createElement('a'), { href: pngUri, download: name }).click();
+      // The download reads its address later, by when the engine has released `pngUri`.
+      const href = URL.createObjectURL(await (await fetch(pngUri)).blob());
+      Object.assign(document.createElement('a'), { href, download: name }).click();
+      setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_START_MS);
       return name;
     },
     openSettings: async () => {},
