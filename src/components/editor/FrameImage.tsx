@@ -1,5 +1,5 @@
 import type { PngFile, Size } from 'likeness-engine';
-import React, { useMemo } from 'react';
+import React from 'react';
 import { Image, StyleSheet } from 'react-native';
 
 interface Props {
@@ -11,22 +11,17 @@ interface Props {
   onError(file: PngFile): void;
 }
 
-const FrameImage: React.FC<Props> = ({ file, isLoaded, size, testID, onLoad, onError }) => {
-  // In a browser, a new handler makes the image start loading again.
-  const loading = useMemo(
-    () => ({ source: { uri: file.uri }, onLoad: () => onLoad(file), onError: () => onError(file) }),
-    [file, onLoad, onError],
-  );
-  return (
-    <Image
-      {...loading}
-      testID={isLoaded ? testID : undefined}
-      fadeDuration={0}
-      resizeMethod="none"
-      style={[styles.image, size, !isLoaded && styles.hidden]}
-    />
-  );
-};
+const FrameImage: React.FC<Props> = ({ file, isLoaded, size, testID, onLoad, onError }) => (
+  <Image
+    source={{ uri: file.uri }}
+    testID={isLoaded ? testID : undefined}
+    fadeDuration={0}
+    resizeMethod="none"
+    style={[styles.image, size, !isLoaded && styles.hidden]}
+    onLoad={() => onLoad(file)}
+    onError={() => onError(file)}
+  />
+);
 
 const styles = StyleSheet.create({
   image: { position: 'absolute', top: 0, left: 0 },
