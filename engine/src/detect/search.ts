@@ -1,27 +1,29 @@
 import type { EngineHost } from '../host';
 import type { LoadedPhoto } from '../open/loadPhoto';
-import type { Detection, SearchOptions } from '../types';
+import type { Detection, SearchOptions, Size } from '../types';
 import { isArtwork } from './artwork';
 import { SURE } from './company';
 import { faceBox } from './faceBox';
 import { createLooker } from './looking';
-import { QUARTER_TURN } from './requests';
+import { QUARTER_TURN, type Sighting } from './requests';
 import { createSurvey, type Survey } from './survey';
 
 /** The model also sees faces that are upside down, but seldom this surely. */
 const CONVINCING = 0.82;
+/** A face of this share of the photo's short edge is a portrait's. */
+const PORTRAIT_SHARE = 0.2;
+const ENOUGH_IN_PORTRAIT = 0.6;
 
-/** The scores of the faces that stand the way that the survey looks. */
-const standingScores = ({ faces, turn }: Survey) =>
-  faces()
-    .filter(({ angle }) => Math.cos(angle - turn * QUARTER_TURN) > Math.SQRT1_2)
-    .map(({ score }) => score);
-
-const hasFaceOf = (least: number, survey: Survey) =>
-  standingScores(survey).some(score => score >= least);
+/** The faces that stand the way that the survey looks. */
+const standing = ({ faces, turn }: Survey) =>
+  faces().filter(({ angle }) => Math.cos(angle - turn * QUARTER_TURN) > Math.SQRT1_2);
 
 const evidence = (survey: Survey) =>
-  standingScores(survey).reduce((sum, score) => sum + score ** 6, 0);
+  standing(survey).reduce((sum, { score }) => sum + score ** 6, 0);
+
+/** Each turn is another chance of a false face, so a small doubtful one can't turn a print. */
+const canTurn = ({ score, size }: Sighting, { width, height }: Size) =>
+  score >= (size >= PORTRAIT_SHARE * Math.min(width, height) ? ENOUGH_IN_PORTRAIT : SURE);
 
 /** JavaScript engines differ in the last bit of exp and cos, which must not show in the result. */
 const rounded = (value: number) => Math.round(value * 1e6) / 1e6;
@@ -42,12 +44,14 @@ export async function searchPhoto(
 
   let chosen = createSurvey(look, photo, 0);
   await chosen.overview(stage(0.25));
-  if (!hasFaceOf(CONVINCING, chosen)) {
+  if (!standing(chosen).some(({ score }) => score >= CONVINCING)) {
     for (const turn of [1, 3, 2]) {
       const turned = createSurvey(look, photo, turn);
       await turned.overview(stage(0.12));
-      // Each turn is another chance of a false face, so a doubtful one can't turn the print.
-      if (hasFaceOf(SURE, turned) && evidence(turned) > evidence(chosen)) {
+      if (
+        standing(turned).some(face => canTurn(face, photo)) &&
+        evidence(turned) > evidence(chosen)
+      ) {
         chosen = turned;
       }
     }

@@ -64,12 +64,13 @@ export function createSurvey(look: Looker, photo: Size, turn: number) {
   }
 
   const faces = () => weighByCompany(judged, turn).filter(({ score }) => score >= MIN_CONFIDENCE);
+  const isSmall = ({ size }: Sighting) => size < SMALL_FACE * step;
   const hasSureFace = () => judged.some(({ score }) => score >= SURE);
 
   const [across, down] = turn % 2 ? [REACH_BELOW, REACH_BESIDE] : [REACH_BESIDE, REACH_BELOW];
   const neighbourhoods = () =>
     weighByCompany(judged, turn)
-      .filter(({ score, size }) => score >= DOUBTFUL_SCORE && size < SMALL_FACE * step)
+      .filter(face => face.score >= DOUBTFUL_SCORE && isSmall(face))
       .map(({ x, y, size }) => ({
         left: Math.max(0, x - across * size),
         top: Math.max(0, y - down * size),
@@ -97,9 +98,12 @@ export function createSurvey(look: Looker, photo: Size, turn: number) {
       const levels = Math.ceil(Math.log2(step / finest) - 0.1);
       for (let level = 0; level < levels; level++) {
         const finer = Math.max(step / 2, finest);
-        const windows = hasSureFace()
-          ? tilesOver(neighbourhoods(), finer, turn, SMALL_TILE)
-          : tilesOver(whole, finer, turn, LARGE_TILE);
+        // Where a group's faces are small in the overview, a whole row may be too small to show.
+        const isCrowd = level === 0 && finer >= FINEST_STEP && faces().some(isSmall);
+        const windows =
+          hasSureFace() && !isCrowd
+            ? tilesOver(neighbourhoods(), finer, turn, SMALL_TILE)
+            : tilesOver(whole, finer, turn, LARGE_TILE);
         // Each level has four times the pixels of the last.
         await search([windows], share =>
           onProgress((4 ** level * (1 + 3 * share) - 1) / (4 ** levels - 1)),

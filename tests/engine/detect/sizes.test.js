@@ -13,7 +13,11 @@ const rowsOf = (people, ...heights) => heights.map(faceHeight => ({ people, face
 test.each([
   ['faces of 24 px', { width: 640, height: 480, rows: rowsOf(8, 24) }],
   ['200 faces', { width: 1900, height: 1300, rows: rowsOf(20, ...Array(10).fill(44)) }],
-  ['a class on a large scan', { width: 4000, height: 3000, rows: rowsOf(12, 36, 50, 80) }],
+  [
+    'the rows of a class on a large scan',
+    { width: 4000, height: 3000, rows: rowsOf(10, 50, 70, 90) },
+  ],
+  ['36 px faces on a large scan', { width: 4000, height: 3000, rows: rowsOf(12, 36, 50, 80) }],
   ['small faces alone on a scan', { width: 2400, height: 1800, rows: rowsOf(2, 28) }],
 ])('%s are all found, once each', async (_, scene) => {
   const file = newFile();
