@@ -179,13 +179,14 @@ test('the bundled command gives the same result, with its licences beside it', (
 });
 
 (process.platform === 'linux' ? describe : describe.skip)('under a memory cap', () => {
-  const CAP = 'ulimit -d 500000';
-
   test('a large photo is reduced with a notice, and a huge one refused', async () => {
     const [large, huge] = ['48-megapixels.jpg', 'huge.png'].map(name => join(folder, name));
     await sharp(fixture('hopper.jpg')).resize(6000, 8000).jpeg().toFile(large);
     writeFileSync(huge, blackPng(40000, 40000));
-    const { reports, stderr } = sharpenUnder(CAP, '--out', join(folder, 'capped'), large, huge);
+    // Node reserves an amount of its own that differs between versions.
+    const status = run([process.execPath, '-p', "fs.readFileSync('/proc/self/status', 'utf8')"]);
+    const cap = `ulimit -d ${Number(/VmData:\s+(\d+)/.exec(status.stdout)[1]) + 500_000}`;
+    const { reports, stderr } = sharpenUnder(cap, '--out', join(folder, 'capped'), large, huge);
     expect(reports()).toMatchObject([
       { width: 3072, height: 4096, notices: ['reduced'], output: expect.any(String) },
       { error: expect.stringMatching(/too large/) },

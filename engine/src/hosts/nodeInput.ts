@@ -39,8 +39,9 @@ async function decodePixels({ uri, header, longEdge }: DecodeRequest) {
   if (longEdge) {
     image.resize(longEdge, longEdge, { fit: 'inside' });
   }
-  // Raw grey output has no room for alpha. The core folds grey RGBA back to two channels.
-  const isPlainGrey = header.model === 'grey' && !(await image.metadata()).hasAlpha;
+  // sharp's grey output drops alpha and takes 16 bits down inexactly. The core folds RGB back.
+  const isPlainGrey =
+    header.model === 'grey' && header.depth <= 8 && !(await image.metadata()).hasAlpha;
   const warnings: string[] = [];
   const pixels = await image
     .on('warning', warning => warnings.push(warning))
