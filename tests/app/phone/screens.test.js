@@ -24,7 +24,7 @@ const SLOW = { timeout: 30_000 };
 
 const see = words => screen.findByText(words, {}, SLOW);
 const press = async name => userEvent.press(await screen.findByRole('button', { name }, SLOW));
-const dial = () => screen.findByRole('adjustable', { name: text.editor.dial(1) }, SLOW);
+const dial = () => screen.findByRole('slider', { name: text.editor.dial(1) }, SLOW);
 const launch = () => render(<App />);
 
 async function relaunch() {
