@@ -2,6 +2,9 @@
 import { inflateSync } from 'node:zlib';
 import { PNG } from 'pngjs';
 
+// Under Jest, each look-up of a global costs more than the arithmetic.
+const { abs, cbrt, ceil, floor, hypot, round } = Math;
+
 const WHITE = [0.95047, 1, 1.08883];
 
 /** A colour space is the linear light of a code, and a matrix from there to XYZ over D65 white. */
@@ -45,7 +48,7 @@ export function spaceOf(profile) {
   const last = profile.readUInt32BE(at + 8) - 1;
   const entry = index => profile.readUInt16BE(at + 12 + 2 * index);
   const tabled = place => {
-    const [below, above] = [entry(Math.floor(place)), entry(Math.ceil(place))];
+    const [below, above] = [entry(floor(place)), entry(ceil(place))];
     return (below + (above - below) * (place % 1)) / 65535;
   };
   return {
@@ -54,13 +57,16 @@ export function spaceOf(profile) {
   };
 }
 
-const curve = t => (t > 216 / 24389 ? Math.cbrt(t) : ((24389 / 27) * t + 16) / 116);
+const curve = t => (t > 216 / 24389 ? cbrt(t) : ((24389 / 27) * t + 16) / 116);
 
 /** [L, a, b] of 8-bit [red, green, blue]. */
-export function lab([red, green, blue], { linear, matrix } = SRGB) {
-  const [r, g, b] = [linear(red), linear(green), linear(blue)];
-  const [x, y, z] = matrix.map(row => curve(row[0] * r + row[1] * g + row[2] * b));
-  return [116 * y - 16, 500 * (x - y), 200 * (y - z)];
+export function lab(rgb, { linear, matrix } = SRGB) {
+  const r = linear(rgb[0]);
+  const g = linear(rgb[1]);
+  const b = linear(rgb[2]);
+  const along = row => curve(row[0] * r + row[1] * g + row[2] * b);
+  const y = along(matrix[1]);
+  return [116 * y - 16, 500 * (along(matrix[0]) - y), 200 * (y - along(matrix[2]))];
 }
 
 /** A PNG's size, its pixels as RGBA `data`, and what its chunks say. */
@@ -79,17 +85,19 @@ export function readPng(bytes) {
 export const inBox =
   (box, { width, height }) =>
   (x, y) =>
-    Math.abs((x + 0.5) / width - box.x - box.w / 2) < box.w / 2 &&
-    Math.abs((y + 0.5) / height - box.y - box.h / 2) < box.h / 2;
+    abs((x + 0.5) / width - box.x - box.w / 2) < box.w / 2 &&
+    abs((y + 0.5) / height - box.y - box.h / 2) < box.h / 2;
 
 /** Whether the centre of pixel (x, y) lies in the ellipse of a normalised box expanded by 20%. */
 export const inMask =
   (box, { width, height }) =>
   (x, y) =>
-    Math.hypot(
+    hypot(
       ((x + 0.5) / width - box.x - box.w / 2) / box.w,
       ((y + 0.5) / height - box.y - box.h / 2) / box.h,
     ) < 0.6;
+
+const pixelAt = (data, at) => [data[at], data[at + 1], data[at + 2], data[at + 3]];
 
 /**
  * Compares two RGBA pictures of one size at the pixels where `isCounted(x, y)`. It counts those
@@ -110,19 +118,16 @@ export function compare(
         continue;
       }
       found.pixels += 1;
-      const [old, now] = [before, after].map(({ data }) => [
-        data[at],
-        data[at + 1],
-        data[at + 2],
-        data[at + 3],
-      ]);
+      const old = pixelAt(before.data, at);
+      const now = pixelAt(after.data, at);
       if (old.some((code, channel) => code !== now[channel])) {
-        const [from, to] = [lab(old, space), lab(now, space)];
-        const differs = axis => Math.round(from[axis]) !== Math.round(to[axis]);
+        const from = lab(old, space);
+        const to = lab(now, space);
+        const keepsChroma = round(from[1]) === round(to[1]) && round(from[2]) === round(to[2]);
         found.changed += 1;
-        found.recoloured += Number(differs(1) || differs(2) || old[3] !== now[3]);
+        found.recoloured += keepsChroma && old[3] === now[3] ? 0 : 1;
         found.drift += to[0] - from[0];
-        found.meanChange += Math.abs(to[0] - from[0]);
+        found.meanChange += abs(to[0] - from[0]);
       }
     }
   }

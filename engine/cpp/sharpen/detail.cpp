@@ -20,7 +20,8 @@ constexpr float kGrainWeight = -0.4f, kContrastWeight = 0.25f;
 
 // A signal counts half where its energy is this many times the grain's.
 constexpr float kEdgeThreshold = 2, kTextureThreshold = 16;
-// Under this radius a face's features are themselves fine, and less of what is fine is grain.
+// Under this radius a face's features are themselves fine: less of what is fine is grain, and
+// contrast does more of the work.
 constexpr float kFullRadius = 2;
 // Rounding to 8 bits alone leaves about this much.
 constexpr float kLeastGrainEnergy = 0.005f;
@@ -32,7 +33,7 @@ constexpr float kUsualCrispness = 0.02f, kLeastGain = 0.7f, kMostGain = 2;
 constexpr float kUsualContrast = 3.5f, kMostFading = 3;
 
 // In L, for an amount of 1.
-constexpr float kMostOvershoot = 4, kMostContrast = 4;
+constexpr float kMostOvershoot = 1.5f, kMostContrast = 4;
 // Overshoot is reckoned at the dial's top.
 constexpr float kTopAmount = 1.5f;
 
@@ -89,13 +90,15 @@ Plane detailOf(const Plane& lightness, float radius, const Area& face) {
   const float contrastEnergy = energyIn(contrast, face);
   const float gain =
       std::clamp(kUsualCrispness * contrastEnergy / energyIn(ridges, face), kLeastGain, kMostGain);
+  const float smallness = std::max(1.0f, kFullRadius / radius);
   const float contrastWeight =
-      kContrastWeight * std::clamp(kUsualContrast / std::sqrt(contrastEnergy), 1.0f, kMostFading);
+      smallness * kContrastWeight *
+      std::clamp(kUsualContrast / std::sqrt(contrastEnergy), 1.0f, kMostFading);
 
   const Plane fine = minus(lightness, smooth);
   const Plane fineEnergy = energyNearby(fine, radius);
   const float grain = grainEnergyIn(fineEnergy, face);
-  const float edgeGrain = grain * std::min(1.0f, radius * radius / (kFullRadius * kFullRadius));
+  const float edgeGrain = grain / (smallness * smallness);
   const auto textureShare = [=](F32x4 energy) {
     return aboveGrain(energy, kTextureThreshold * grain);
   };

@@ -1,0 +1,76 @@
+import * as fc from 'fast-check';
+import { compare, inBox, inMask } from '../../support/lab';
+import { faceLists, PALETTES, pictures } from './arbitraries';
+import { isSame, photoOpener, taken, wholeView } from './harness';
+
+const { abs, hypot } = Math;
+
+const withPhoto = photoOpener();
+
+const holds = (palette, leastFaces, check) =>
+  fc.assert(
+    fc.asyncProperty(pictures(palette), faceLists(leastFaces), (original, faces) =>
+      withPhoto(original, photo => check({ original, faces, photo })),
+    ),
+    { seed: 1897, numRuns: 12, endOnFailure: true },
+  );
+
+const isNeutral = ({ data }, at) => data[at] === data[at + 1] && data[at] === data[at + 2];
+const offsets = ({ data }) => Array.from({ length: data.length / 4 }, (_, pixel) => pixel * 4);
+
+/** In the face's box, and nearer its centre than that of any other box that covers the pixel. */
+function ownedBy(face, faces, size) {
+  const distance = ({ box }, x, y) =>
+    inBox(box, size)(x, y)
+      ? hypot(
+          x + 0.5 - (box.x + box.w / 2) * size.width,
+          y + 0.5 - (box.y + box.h / 2) * size.height,
+        )
+      : Infinity;
+  return (x, y) =>
+    faces.every(other => other === face || distance(face, x, y) + 1e-3 < distance(other, x, y));
+}
+
+describe.each(Object.entries(PALETTES))('a saved picture of %s', (_name, palette) => {
+  it('keeps a, b, alpha, neutral pixels and all that is outside the masks', () =>
+    holds(palette, 1, async ({ original, faces, photo }) => {
+      const saved = await taken(photo.render(faces));
+      const masks = faces.filter(face => face.strength).map(face => inMask(face.box, original));
+      const isOutside = (x, y) => !masks.some(mask => mask(x, y));
+      const neutrals = offsets(original).filter(at => isNeutral(original, at));
+
+      expect(compare(original, saved).recoloured).toBe(0);
+      expect(compare(original, saved, isOutside).changed).toBe(0);
+      expect(neutrals.filter(at => !isNeutral(saved, at))).toEqual([]);
+      expect(saved.isGrey).toBe(neutrals.length === original.width * original.height);
+    }));
+
+  it("keeps each face's mean L within 0.5", () =>
+    holds(palette, 1, async ({ original, faces, photo }) => {
+      const saved = await taken(photo.render(faces));
+      for (const { box } of faces) {
+        expect(abs(compare(original, saved, inMask(box, original)).drift)).toBeLessThan(0.5);
+      }
+    }));
+
+  it('restores one face exactly and leaves the others as they were', () =>
+    holds(palette, 2, async ({ original, faces, photo }) => {
+      const [first, ...others] = faces;
+      const before = await taken(photo.render(faces));
+      const after = await taken(photo.render([{ ...first, strength: 0 }, ...others]));
+
+      expect(compare(original, after, ownedBy(first, faces, original)).changed).toBe(0);
+      for (const other of others) {
+        expect(compare(before, after, ownedBy(other, faces, original)).changed).toBe(0);
+      }
+    }));
+
+  it('is the original at strength 0, and is what the preview showed', () =>
+    holds(palette, 1, async ({ original, faces, photo }) => {
+      const untouched = faces.map(face => ({ ...face, strength: 0 }));
+      const shown = await taken(photo.preview(faces, wholeView(photo)));
+
+      expect(isSame(await taken(photo.render(untouched)), original)).toBe(true);
+      expect(isSame(await taken(photo.render(faces)), shown)).toBe(true);
+    }));
+});
