@@ -195,7 +195,7 @@ export const text = {
     limits: [
       'It does not invent detail. It only makes what is already in the photo easier to see.',
       'Profile faces, hidden faces and faces smaller than 24 px tall may not be found.',
-      'Illustrations, anime and paintings are not supported. ARTWORK_SHARE',
+      'Illustrations, anime and paintings are not supported. In our tests all 14 flat cartoons were turned away, but 16 of 18 paintings and drawings still opened.',
       'Copies are saved as PNG, which is larger than JPEG but keeps every colour. The date taken is kept and the location is not.',
       'Photos above 52 megapixels, or too large for the free memory, are reduced to 4096 px.',
     ],
