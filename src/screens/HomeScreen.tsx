@@ -21,9 +21,13 @@ import type { ScreenProps } from '../types/navigation';
 
 const GUTTER = space.medium / 2;
 
+/** Home lies under the Editor, and must not be drawn again for each move of the dial. */
+const areSameCards = (a: Project[], b: Project[]) =>
+  a.length === b.length && a.every((project, at) => project.lastOpenedAt === b[at].lastOpenedAt);
+
 const HomeScreen: React.FC<ScreenProps<'Home'>> = ({ navigation }) => {
   const dispatch = useAppDispatch();
-  const projects = useAppSelector(selectRecentProjects);
+  const projects = useAppSelector(selectRecentProjects, areSameCards);
   const isPro = useAppSelector(selectIsPro);
   const savesLeft = useAppSelector(selectSavesLeft);
   const { choosePhoto, chooseSample, problem, dismissProblem } = usePhotoPicker(navigation);

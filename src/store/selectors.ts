@@ -21,3 +21,9 @@ export const selectMessages = createSelector(
   (state: RootState) => state.outbox.messages,
   messages => Object.values(messages).sort((a, b) => (a.createdAt < b.createdAt ? 1 : -1)),
 );
+
+export const selectFacesOf = (projectId: string) => (state: RootState) =>
+  state.projects[projectId].faces;
+
+export const selectFace = (projectId: string, index: number) => (state: RootState) =>
+  state.projects[projectId].faces[index - 1];

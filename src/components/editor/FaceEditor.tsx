@@ -1,17 +1,18 @@
-import type { Photo } from 'likeness-engine';
 import React, { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { text } from '../../config/text';
 import { space } from '../../config/theme';
-import { useFaceEditing } from '../../hooks/useFaceEditing';
+import { useFaceSelection } from '../../hooks/useFaceSelection';
 import { useTextScale } from '../../hooks/useTextScale';
-import type { Project } from '../../types/model';
+import { useAppDispatch } from '../../store/hooks';
+import { restoreFace, turnDial } from '../../store/thunks/faces';
 import AppText from '../AppText';
 import Chip from '../Chip';
 import PillButton from '../PillButton';
 import Prompt from '../Prompt';
 import TopBar from '../TopBar';
 import CompareChip from './CompareChip';
+import type { Editing } from './editing';
 import FaceStrip from './FaceStrip';
 import RestoreButton from './RestoreButton';
 import Sheet from './Sheet';
@@ -24,21 +25,26 @@ const TOOLS_WIDTH = 350;
 const SHORT_SCREEN = 640;
 
 interface Props {
-  photo: Photo;
-  project: Project;
+  editing: Editing;
   onSave(): void;
 }
 
-const FaceEditor: React.FC<Props> = ({ photo, project, onSave }) => {
-  const { selected, isCloseUp, originalFaces, ...editing } = useFaceEditing(project);
+const FaceEditor: React.FC<Props> = ({ editing, onSave }) => {
+  const { projectId, photo, originalFaces } = editing;
+  const dispatch = useAppDispatch();
+  const { selectedIndex, isCloseUp, ...selection } = useFaceSelection();
   const [isComparing, setIsComparing] = useState(false);
   const [isSplit, setIsSplit] = useState(false);
   const [isAskingForMissing, setIsAskingForMissing] = useState(false);
   const { width, height } = useWindowDimensions();
   const isShort = height < SHORT_SCREEN;
   const iconOnly = width < TOOLS_WIDTH * useTextScale() || isShort;
-  const { faces } = project;
-  const shared = { photo, faces, originalFaces, onSelect: editing.select };
+  const shared = { editing, selectedIndex, onSelect: selection.select };
+
+  const handleDial = (strength: number) => {
+    selection.suggestCloseUp();
+    dispatch(turnDial(projectId, selectedIndex, strength));
+  };
 
   const tools = (
     <View style={styles.tools}>
@@ -46,7 +52,7 @@ const FaceEditor: React.FC<Props> = ({ photo, project, onSave }) => {
         icon={isCloseUp ? 'image' : 'magnifying-glass-plus'}
         label={isCloseUp ? text.editor.wholePhoto : text.editor.closeUp}
         iconOnly={iconOnly}
-        onPress={editing.toggleCloseUp}
+        onPress={selection.toggleCloseUp}
       />
       <CompareChip isOn={isComparing} iconOnly={iconOnly} onChange={setIsComparing} />
       <Chip
@@ -66,11 +72,10 @@ const FaceEditor: React.FC<Props> = ({ photo, project, onSave }) => {
       {isShort ? (
         <TopBar>{tools}</TopBar>
       ) : (
-        <TopBar title={text.editor.faceOf(selected.index, faces.length)} />
+        <TopBar title={text.editor.faceOf(selectedIndex, originalFaces.length)} />
       )}
       <Stage
         {...shared}
-        selected={selected}
         isCloseUp={isCloseUp}
         showing={isComparing ? 'original' : isSplit ? 'split' : 'sharpened'}
       />
@@ -81,10 +86,10 @@ const FaceEditor: React.FC<Props> = ({ photo, project, onSave }) => {
             {text.editor.notices[notice]}
           </AppText>
         ))}
-        <FaceStrip {...shared} selectedIndex={selected.index} />
-        <StrengthDial face={selected} onChange={editing.setStrength} />
+        <FaceStrip {...shared} />
+        <StrengthDial projectId={projectId} index={selectedIndex} onChange={handleDial} />
         <View style={styles.actions}>
-          <RestoreButton onPress={editing.restore} />
+          <RestoreButton onPress={() => dispatch(restoreFace(projectId, selectedIndex))} />
           <PillButton
             kind="link"
             label={text.editor.missing}

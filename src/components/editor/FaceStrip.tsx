@@ -1,26 +1,25 @@
-import type { FaceStrength, Photo } from 'likeness-engine';
+import type { FaceStrength } from 'likeness-engine';
 import React, { useEffect, useRef } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { text } from '../../config/text';
 import { space, typeScale } from '../../config/theme';
 import { useSize } from '../../hooks/useSize';
 import { useTextScale } from '../../hooks/useTextScale';
-import type { Face } from '../../types/model';
+import type { Editing } from './editing';
 import FaceThumbnail from './FaceThumbnail';
 
 const ITEM_WIDTH = 68;
 const INSET = space.margin - 5;
 
 interface Props {
-  photo: Photo;
-  faces: Face[];
-  originalFaces: FaceStrength[];
+  editing: Editing;
   selectedIndex: number;
   onSelect(index: number): void;
 }
 
-const FaceStrip: React.FC<Props> = ({ faces, selectedIndex, ...shared }) => {
-  const list = useRef<FlatList<Face>>(null);
+const FaceStrip: React.FC<Props> = ({ editing, selectedIndex, onSelect }) => {
+  const faces = editing.originalFaces;
+  const list = useRef<FlatList<FaceStrength>>(null);
   const width = Math.round(ITEM_WIDTH * Math.max(1, useTextScale(typeScale.tag.systemLimit)));
 
   const [size, handleLayout] = useSize();
@@ -42,12 +41,13 @@ const FaceStrip: React.FC<Props> = ({ faces, selectedIndex, ...shared }) => {
       style={styles.strip}
       contentContainerStyle={styles.content}
       getItemLayout={(_, index) => ({ index, length: width, offset: INSET + index * width })}
-      renderItem={({ item }) => (
+      renderItem={({ index: position }) => (
         <FaceThumbnail
-          {...shared}
-          face={item}
+          editing={editing}
+          onSelect={onSelect}
+          index={position + 1}
           width={width}
-          isSelected={item.index === selectedIndex}
+          isSelected={position + 1 === selectedIndex}
         />
       )}
     />

@@ -1,43 +1,44 @@
-import type { FaceStrength, Photo } from 'likeness-engine';
 import React, { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { text } from '../../config/text';
 import { palette, radius } from '../../config/theme';
-import type { Face } from '../../types/model';
+import { useAppSelector } from '../../store/hooks';
+import { selectFace } from '../../store/selectors';
 import { thumbnailView } from '../../utils/views';
 import AppText from '../AppText';
 import Tappable from '../Tappable';
+import type { Editing } from './editing';
 import LivePicture from './LivePicture';
 
 const FRAME = { width: 54, height: 54 };
 
 interface Props {
-  photo: Photo;
-  originalFaces: FaceStrength[];
-  face: Face;
+  editing: Editing;
+  index: number;
   width: number;
   isSelected: boolean;
   onSelect(index: number): void;
 }
 
-const FaceThumbnail: React.FC<Props> = props => {
-  const { photo, originalFaces, face, width, isSelected, onSelect } = props;
+const FaceThumbnail: React.FC<Props> = ({ editing, index, width, isSelected, onSelect }) => {
+  const { projectId, photo, originalFaces } = editing;
+  const face = useAppSelector(selectFace(projectId, index));
   const view = useMemo(() => thumbnailView(face.box, photo), [face.box, photo]);
   const state = face.isRestored ? text.editor.restored : text.editor.strengthOf(face.strength);
   return (
     <Tappable
       role="radio"
       aria-checked={isSelected}
-      label={text.editor.faceState(face.index, state)}
+      label={text.editor.faceState(index, state)}
       style={[styles.thumbnail, { width }]}
-      onPress={() => onSelect(face.index)}
+      onPress={() => onSelect(index)}
     >
       <View style={[styles.ring, isSelected && styles.selected]}>
         <View style={!isSelected && styles.unselected}>
           <LivePicture photo={photo} faces={originalFaces} view={view} frame={FRAME} />
         </View>
         <AppText variant="tag" style={styles.number}>
-          {face.index}
+          {index}
         </AppText>
       </View>
       <AppText variant="tag" tone={isSelected ? 'ink' : 'inkQuiet'}>

@@ -2,7 +2,7 @@ import type { PngFile, Size } from 'likeness-engine';
 import React from 'react';
 import { Image, StyleSheet } from 'react-native';
 
-interface Props {
+export interface FrameImageProps {
   file: PngFile;
   isLoaded: boolean;
   size: Size;
@@ -11,7 +11,14 @@ interface Props {
   onError(file: PngFile): void;
 }
 
-const FrameImage: React.FC<Props> = ({ file, isLoaded, size, testID, onLoad, onError }) => (
+const FrameImage: React.FC<FrameImageProps> = ({
+  file,
+  isLoaded,
+  size,
+  testID,
+  onLoad,
+  onError,
+}) => (
   <Image
     source={{ uri: file.uri }}
     testID={isLoaded ? testID : undefined}

@@ -1,13 +1,13 @@
-import type { FaceStrength, Photo, Size, View as PhotoView } from 'likeness-engine';
+import type { Size, View as PhotoView } from 'likeness-engine';
 import React, { useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { fitInside } from '../../utils/views';
+import type { Editing } from './editing';
 import LivePicture from './LivePicture';
+import SharpenedPicture from './SharpenedPicture';
 
 interface Props {
-  photo: Photo;
-  faces: FaceStrength[];
-  originalFaces: FaceStrength[];
+  editing: Editing;
   view: PhotoView;
   stage: Size;
   /** How much of the picture, from the left, shows the original: 0 to 100. */
@@ -19,7 +19,8 @@ interface Props {
 
 /** One view of the photo: the sharpened picture, and the original over a part of it. */
 const Scene: React.FC<Props> = props => {
-  const { photo, faces, originalFaces, view, stage, originalShare, isShown } = props;
+  const { editing, view, stage, originalShare, isShown } = props;
+  const { projectId, photo, originalFaces } = editing;
   const frame = useMemo(() => fitInside(view.region, stage), [view, stage]);
   const waiting = useRef(2);
   const handleReady = () => --waiting.current === 0 && props.onReady();
@@ -29,7 +30,11 @@ const Scene: React.FC<Props> = props => {
   return (
     <View style={[styles.scene, !isShown && styles.hidden]} aria-hidden={!isShown}>
       <View style={frame}>
-        <LivePicture {...picture} faces={faces} testID={isShown ? 'sharpened' : undefined} />
+        <SharpenedPicture
+          {...picture}
+          projectId={projectId}
+          testID={isShown ? 'sharpened' : undefined}
+        />
         <View style={[styles.curtain, curtain, originalShare === 0 && styles.hidden]}>
           <LivePicture
             {...picture}

@@ -1,39 +1,38 @@
-import type { Box, Photo, Size } from 'likeness-engine';
+import type { Size } from 'likeness-engine';
 import React, { useMemo, useState } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import { text } from '../../config/text';
 import { palette, radius, space } from '../../config/theme';
 import { useSize } from '../../hooks/useSize';
-import type { Face } from '../../types/model';
 import { closeUpView, wholeView } from '../../utils/views';
 import AppText from '../AppText';
+import type { Editing } from './editing';
 import FaceBoxes from './FaceBoxes';
 import Scene from './Scene';
 import SplitLine from './SplitLine';
 
 interface Props {
-  photo: Photo;
-  faces: Face[];
-  originalFaces: { box: Box; strength: number }[];
-  selected: Face;
+  editing: Editing;
+  selectedIndex: number;
   isCloseUp: boolean;
   showing: 'sharpened' | 'original' | 'split';
   onSelect(index: number): void;
 }
 
 /** The picture. It keeps showing one view until the next has been drawn. */
-const Stage: React.FC<Props> = props => {
-  const { photo, faces, originalFaces, selected, isCloseUp, showing, onSelect } = props;
+const Stage: React.FC<Props> = ({ editing, selectedIndex, isCloseUp, showing, onSelect }) => {
+  const { photo, originalFaces } = editing;
+  const { box: selectedBox } = originalFaces[selectedIndex - 1];
   const [stage, handleLayout] = useSize();
   const [split, setSplit] = useState(50);
   const boxes = useMemo(() => originalFaces.map(({ box }) => box), [originalFaces]);
   const wanted = useMemo(() => {
     const view =
       stage && isCloseUp
-        ? closeUpView(selected.box, photo, stage, PixelRatio.get())
+        ? closeUpView(selectedBox, photo, stage, PixelRatio.get())
         : wholeView(photo);
     return { key: JSON.stringify([view, isCloseUp]), view, isCloseUp };
-  }, [photo, selected.box, isCloseUp, stage]);
+  }, [photo, selectedBox, isCloseUp, stage]);
   const [shown, setShown] = useState<typeof wanted>();
   const scenes = shown?.key === wanted.key ? [shown] : shown ? [shown, wanted] : [wanted];
 
@@ -43,7 +42,7 @@ const Stage: React.FC<Props> = props => {
     }
     return (
       !shown?.isCloseUp && (
-        <FaceBoxes boxes={boxes} frame={frame} selectedIndex={selected.index} onSelect={onSelect} />
+        <FaceBoxes boxes={boxes} frame={frame} selectedIndex={selectedIndex} onSelect={onSelect} />
       )
     );
   };
@@ -54,9 +53,7 @@ const Stage: React.FC<Props> = props => {
         scenes.map(scene => (
           <Scene
             key={scene.key}
-            photo={photo}
-            faces={faces}
-            originalFaces={originalFaces}
+            editing={editing}
             view={scene.view}
             stage={stage}
             originalShare={{ sharpened: 0, original: 100, split }[showing]}

@@ -1,0 +1,12 @@
+import type { FaceStrength, Photo } from 'likeness-engine';
+
+/**
+ * What stays the same while a photo is edited. The parts that show a strength each read it from
+ * the store, so that a move of the dial draws nothing else again.
+ */
+export interface Editing {
+  projectId: string;
+  photo: Photo;
+  /** Every face at strength 0, in the order of their numbers. */
+  originalFaces: FaceStrength[];
+}
