@@ -33,7 +33,7 @@ constexpr float kUsualCrispness = 0.02f, kLeastGain = 0.7f, kMostGain = 2;
 constexpr float kUsualContrast = 3.5f, kMostFading = 3;
 
 // In L, for an amount of 1.
-constexpr float kMostOvershoot = 1.5f, kMostContrast = 4;
+constexpr float kMostOvershoot = 1.2f, kMostContrast = 4;
 // Overshoot is reckoned at the dial's top.
 constexpr float kTopAmount = 1.5f;
 
