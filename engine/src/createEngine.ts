@@ -1,9 +1,9 @@
 import { searchPhoto } from './detect/search';
-import type { EngineHost, PngRequest } from './host';
+import type { EngineHost } from './host';
 import { loadPhoto, type LoadedPhoto } from './open/loadPhoto';
 import { fromHostFailure } from './photoError';
 import { pngRequests } from './sharpen/pngRequests';
-import type { Engine, OnProgress, Photo, PngFile } from './types';
+import type { Engine, Photo, Picture } from './types';
 
 const rethrow = (error: unknown) => Promise.reject(fromHostFailure(error));
 
@@ -33,8 +33,9 @@ export function createEngine(host: EngineHost): Engine {
     const { loaded, release } = await hold(uri);
     const { handle, width, height, isMonochrome, fingerprint, notices } = loaded;
     const requests = pngRequests(loaded);
-    const write = async (request: PngRequest, onProgress?: OnProgress): Promise<PngFile> => {
-      const file = await host.writePng(handle, request, onProgress).catch(rethrow);
+    const { writePng, drawPreview = writePng } = host;
+    const keep = async (writing: Promise<string>): Promise<Picture> => {
+      const file = await writing.catch(rethrow);
       return { uri: file, release: () => void host.removeFile(file) };
     };
     return {
@@ -44,8 +45,8 @@ export function createEngine(host: EngineHost): Engine {
       isMonochrome,
       fingerprint,
       notices,
-      preview: async (faces, view) => write(requests.preview(faces, view)),
-      render: async (faces, onProgress) => write(requests.save(faces), onProgress),
+      preview: async (faces, view) => keep(drawPreview(handle, requests.preview(faces, view))),
+      render: async (faces, onProgress) => keep(writePng(handle, requests.save(faces), onProgress)),
       release,
     };
   }

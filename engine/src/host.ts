@@ -1,5 +1,5 @@
 import type { Header } from './open/header';
-import type { OnProgress } from './types';
+import type { OnProgress, Size } from './types';
 
 /** Stands for a photo's pixels inside the core. */
 export type Handle = number;
@@ -22,6 +22,7 @@ export interface PngRequest {
   drawing: ArrayBuffer;
   /** The file up to its first IDAT chunk. The host adds the IDAT chunks and IEND. */
   head: ArrayBuffer;
+  size: Size;
   /** Previews are stored instead, which is quicker. */
   compress: boolean;
 }
@@ -43,6 +44,8 @@ export interface EngineHost {
   measure(photo: Handle, request: ArrayBuffer): Promise<ArrayBuffer>;
   /** Resolves with the URI of a new temporary file, and leaves none behind when it fails. */
   writePng(photo: Handle, request: PngRequest, onProgress?: OnProgress): Promise<string>;
+  /** Takes the place of `writePng` for previews, where pixels can be shown without a file. */
+  drawPreview?(photo: Handle, request: PngRequest): Promise<string>;
   removeFile(uri: string): Promise<void>;
   /** Work under way on the photo still finishes. Later calls fail as `cancelled`. */
   release(photo: Handle): Promise<void>;

@@ -55,8 +55,8 @@ export interface PhotoFacts extends Size {
   notices: Notice[];
 }
 
-/** A temporary PNG. Releasing it removes the file. */
-export interface PngFile {
+/** A temporary PNG, or for a browser's preview a bitmap. Releasing it removes it. */
+export interface Picture {
   uri: string;
   release(): void;
 }
@@ -71,8 +71,8 @@ export interface View {
 export interface Photo extends PhotoFacts {
   uri: string;
   /** `faces` is always every face of the photo, since neighbours shape each other's masks. */
-  preview(faces: FaceStrength[], view: View): Promise<PngFile>;
-  render(faces: FaceStrength[], onProgress?: OnProgress): Promise<PngFile>;
+  preview(faces: FaceStrength[], view: View): Promise<Picture>;
+  render(faces: FaceStrength[], onProgress?: OnProgress): Promise<Picture>;
   release(): void;
 }
 

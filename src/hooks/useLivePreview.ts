@@ -1,16 +1,16 @@
-import type { FaceStrength, Photo, PngFile, View } from 'likeness-engine';
+import type { FaceStrength, Photo, Picture, View } from 'likeness-engine';
 import { useCallback, useEffect, useRef, useState } from 'react';
 
 /** The shown frame and two that are loading. More would only queue up behind them. */
 const MOST_FRAMES = 3;
 
 interface Frame {
-  file: PngFile;
+  file: Picture;
   isLoaded: boolean;
 }
 
 /** Releases the files that came before `kept`, or all of them. */
-function releaseOlder(files: Set<PngFile>, kept?: PngFile) {
+function releaseOlder(files: Set<Picture>, kept?: Picture) {
   for (const file of files) {
     if (file === kept) {
       return;
@@ -28,10 +28,10 @@ export function useLivePreview(photo: Photo, faces: FaceStrength[], view: View) 
   const [frames, setFrames] = useState<Frame[]>([]);
   const [drawn, setDrawn] = useState<{ faces: FaceStrength[]; hasFailed: boolean }>();
   const isDrawing = useRef(false);
-  const held = useRef<Set<PngFile> | null>(null);
+  const held = useRef<Set<Picture> | null>(null);
 
   useEffect(() => {
-    const files = (held.current = new Set<PngFile>());
+    const files = (held.current = new Set<Picture>());
     return () => {
       held.current = null;
       releaseOlder(files);
@@ -43,7 +43,7 @@ export function useLivePreview(photo: Photo, faces: FaceStrength[], view: View) 
     if (isDrawing.current || !hasRoom || faces === drawn?.faces) {
       return;
     }
-    const finish = (file?: PngFile) => {
+    const finish = (file?: Picture) => {
       if (file && held.current?.add(file)) {
         setFrames(older => [...older, { file, isLoaded: false }]);
       } else {
@@ -56,7 +56,7 @@ export function useLivePreview(photo: Photo, faces: FaceStrength[], view: View) 
     photo.preview(faces, view).then(finish, () => finish());
   }, [photo, faces, view, drawn, hasRoom]);
 
-  const handleLoad = useCallback((file: PngFile) => {
+  const handleLoad = useCallback((file: Picture) => {
     if (held.current?.has(file)) {
       releaseOlder(held.current, file);
       setFrames(all => [
@@ -67,7 +67,7 @@ export function useLivePreview(photo: Photo, faces: FaceStrength[], view: View) 
   }, []);
 
   // Showing nothing is better than showing a strength that is no longer set.
-  const handleError = useCallback((file: PngFile) => {
+  const handleError = useCallback((file: Picture) => {
     if (held.current?.has(file)) {
       releaseOlder(held.current);
       setFrames([]);

@@ -51,8 +51,8 @@ test('a fast drag never blanks the picture, and ends on the pixels that are save
   await page.evaluate(() => {
     window.painted = [];
     (function watch() {
-      const images = document.querySelectorAll('[data-testid=sharpened] img');
-      window.painted.push(images.length === 1 && images[0].complete ? images[0].src : 'blank');
+      const canvases = document.querySelectorAll('[data-testid=sharpened] canvas');
+      window.painted.push(canvases.length === 1 ? canvases[0].dataset.uri : 'blank');
       requestAnimationFrame(watch);
     })();
   });

@@ -1,6 +1,7 @@
 // The WebAssembly binding. src/hosts/wasmCore.ts is its only caller.
 
 #include "core/open_photo.h"
+#include "wasm/screen.h"
 
 #define EXPORT(name) extern "C" __attribute__((export_name(#name)))
 
@@ -57,6 +58,13 @@ EXPORT(nextBand) int nextBand(PngRows* rows) {
 }
 
 EXPORT(band) const uint8_t* band() { return lastBand.data(); }
+
+// The last band, which must be a preview. Valid until the next call.
+EXPORT(screenPixels) const uint8_t* screenPixels(OpenPhoto* open, int width) {
+  static Buffer<uint8_t> pixels;
+  pixels = toScreenPixels(open->photo, lastBand, width);
+  return pixels.data();
+}
 
 EXPORT(rowsProgress) double rowsProgress(PngRows* rows) { return rows->progress(); }
 

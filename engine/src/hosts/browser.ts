@@ -2,6 +2,12 @@ import { proxy, wrap } from 'comlink';
 import { createEngine } from '../createEngine';
 import type { StartHost } from './browserWorker';
 
+const previews = new Map<string, ImageBitmap>();
+let previewCount = 0;
+
+/** What a preview's URI stands for. Going through a PNG took three times as long as drawing it. */
+export const bitmapAt = (uri: string) => previews.get(uri);
+
 /** In a browser, a photo's URI is a blob URL. Everything is loaded once this resolves. */
 export async function createBrowserEngine() {
   const worker = new Worker(new URL('./browserWorker.ts', import.meta.url), { type: 'module' });
@@ -17,7 +23,17 @@ export async function createBrowserEngine() {
     measure: host.measure,
     writePng: (photo, request, onProgress) =>
       host.writePng(photo, request, onProgress && proxy(onProgress)),
-    removeFile: host.removeFile,
+    async drawPreview(photo, request) {
+      const uri = `preview:${++previewCount}`;
+      previews.set(uri, await host.drawBitmap(photo, request));
+      return uri;
+    },
+    async removeFile(uri) {
+      previews.get(uri)?.close();
+      if (!previews.delete(uri)) {
+        await host.removeFile(uri);
+      }
+    },
     release: host.release,
   });
 }

@@ -1,13 +1,18 @@
-import { expose, proxy } from 'comlink';
+import { expose, proxy, transfer } from 'comlink';
 import wasmUrl from '../../generated/engine.wasm?url';
-import type { EngineHost } from '../host';
+import type { EngineHost, Handle, PngRequest } from '../host';
 import { browserInput } from './browserInput';
-import { browserOutput } from './browserOutput';
+import { browserOutput, previewBitmap } from './browserOutput';
 import { loadWasmCore } from './wasmCore';
 
 async function startHost() {
   const core = await loadWasmCore(await (await fetch(wasmUrl)).arrayBuffer());
-  return proxy<EngineHost>({ ...core.calls, ...browserInput(core), ...browserOutput(core) });
+  const host: EngineHost = { ...core.calls, ...browserInput(core), ...browserOutput(core) };
+  async function drawBitmap(photo: Handle, request: PngRequest) {
+    const bitmap = await previewBitmap(core, photo, request);
+    return transfer(bitmap, [bitmap]);
+  }
+  return proxy({ ...host, drawBitmap });
 }
 
 export type StartHost = typeof startHost;

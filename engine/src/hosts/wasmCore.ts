@@ -27,6 +27,7 @@ interface Exports {
   beginRows(photo: Pointer, request: Pointer, count: number): Pointer;
   nextBand(rows: Pointer): number;
   band(): Pointer;
+  screenPixels(photo: Pointer, width: number): Pointer;
   rowsProgress(rows: Pointer): number;
   endRows(rows: Pointer): void;
 }
@@ -124,6 +125,10 @@ export async function loadWasmCore(binary: BufferSource) {
         letGo(photo);
       }
     },
+
+    /** The band that was handed out last, a preview, as sRGB with alpha. Also a view. */
+    screenPixels: (handle: Handle, { width, height }: Size) =>
+      view(succeeded(core.screenPixels(find(handle).pointer, width), 0), 4 * width * height),
 
     memoryBytes: () => core.memory.buffer.byteLength,
 

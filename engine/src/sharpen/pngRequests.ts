@@ -57,7 +57,8 @@ export function pngRequests(photo: LoadedPhoto): PngRequests {
       ]),
     ]);
     const chunks = isSave && exif ? [...colourChunks, pngChunk('eXIf', exif)] : colourChunks;
-    return { drawing: drawing.buffer, head: pngHead(size, channels, chunks), compress: isSave };
+    const head = pngHead(size, channels, chunks);
+    return { drawing: drawing.buffer, head, size, compress: isSave };
   }
 
   const whole = { region: { left: 0, top: 0, width, height }, size: { width, height } };

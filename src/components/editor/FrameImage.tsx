@@ -1,14 +1,14 @@
-import type { PngFile, Size } from 'likeness-engine';
+import type { Picture, Size } from 'likeness-engine';
 import React from 'react';
 import { Image, StyleSheet } from 'react-native';
 
 export interface FrameImageProps {
-  file: PngFile;
+  file: Picture;
   isLoaded: boolean;
   size: Size;
   testID?: string;
-  onLoad(file: PngFile): void;
-  onError(file: PngFile): void;
+  onLoad(file: Picture): void;
+  onError(file: Picture): void;
 }
 
 const FrameImage: React.FC<FrameImageProps> = ({

@@ -1,21 +1,26 @@
-import React from 'react';
+import { bitmapAt } from 'likeness-engine/src/hosts/browser';
+import React, { useLayoutEffect, useRef } from 'react';
 import type { FrameImageProps } from './FrameImage';
 
-/** A bare element, since `Image` loads its source three times and decodes it again to paint. */
-const FrameImage: React.FC<FrameImageProps> = props => {
-  const { file, isLoaded, size, testID, onLoad, onError } = props;
-  const style = { position: 'absolute', top: 0, left: 0, opacity: isLoaded ? 1 : 0 } as const;
+const FrameImage: React.FC<FrameImageProps> = ({ file, isLoaded, size, testID, onLoad }) => {
+  const canvas = useRef<HTMLCanvasElement>(null);
+
+  useLayoutEffect(() => {
+    const bitmap = bitmapAt(file.uri);
+    if (canvas.current && bitmap?.width) {
+      Object.assign(canvas.current, { width: bitmap.width, height: bitmap.height });
+      canvas.current.getContext('bitmaprenderer')?.transferFromImageBitmap(bitmap);
+      onLoad(file);
+    }
+  }, [file, onLoad]);
+
   return (
-    <div data-testid={isLoaded ? testID : undefined} style={style}>
-      <img
-        alt=""
-        src={file.uri}
-        style={{ display: 'block', ...size }}
-        onLoad={() => onLoad(file)}
-        onError={() => onError(file)}
-      />
+    <div data-testid={isLoaded ? testID : undefined}>
+      <canvas ref={canvas} data-uri={file.uri} style={{ ...CORNER, ...size }} />
     </div>
   );
 };
+
+const CORNER = { position: 'absolute', top: 0, left: 0 } as const;
 
 export default React.memo(FrameImage);

@@ -5,7 +5,7 @@ import { test as base, expect } from '@playwright/test';
 export function drive(page) {
   const button = name => page.getByRole('button', { name, exact: typeof name === 'string' });
   const thumbnail = index => page.getByRole('radio', { name: new RegExp(`^Face ${index},`) });
-  const picture = name => page.getByTestId(name).locator('img');
+  const picture = name => page.getByTestId(name).locator('canvas');
   const app = {
     page,
     button,
@@ -56,16 +56,10 @@ export function drive(page) {
       return readFileSync(await (await download).path());
     },
 
-    /** The bytes of the picture on show: `sharpened` or `original`. */
+    /** The picture on show, as a PNG: `sharpened` or `original`. */
     async shown(name) {
-      let bytes;
-      // A frame that is being replaced can't be fetched any more.
-      await expect(async () => {
-        bytes = await picture(name).evaluate(async image =>
-          new Uint8Array(await (await fetch(image.src)).arrayBuffer()).toBase64(),
-        );
-      }).toPass();
-      return Buffer.from(bytes, 'base64');
+      const address = await picture(name).evaluate(canvas => canvas.toDataURL());
+      return Buffer.from(address.split(',')[1], 'base64');
     },
 
     /** Runs a request on one of the page's databases. */
