@@ -1,5 +1,5 @@
 import type { FaceStrength, Photo, Picture, View } from 'likeness-engine';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useLayoutEffect, useRef, useState } from 'react';
 
 /** The shown frame and two that are loading. More would only queue up behind them. */
 const MOST_FRAMES = 3;
@@ -30,7 +30,7 @@ export function useLivePreview(photo: Photo, faces: FaceStrength[], view: View) 
   const isDrawing = useRef(false);
   const held = useRef<Set<Picture> | null>(null);
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     const files = (held.current = new Set<Picture>());
     return () => {
       held.current = null;
@@ -39,7 +39,8 @@ export function useLivePreview(photo: Photo, faces: FaceStrength[], view: View) 
   }, []);
 
   const hasRoom = frames.length < MOST_FRAMES;
-  useEffect(() => {
+  // An ordinary effect would wait for the screen to be painted first.
+  useLayoutEffect(() => {
     if (isDrawing.current || !hasRoom || faces === drawn?.faces) {
       return;
     }
