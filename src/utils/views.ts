@@ -7,7 +7,7 @@ const THUMBNAIL_EDGE = 160;
 const CLOSE_UP_CONTEXT = 1.6;
 const THUMBNAIL_CONTEXT = 1.3;
 /** A close-up of fewer pixels than this is enlarged into a blur. */
-const SMALLEST_CLOSE_UP = 80;
+const SMALLEST_CLOSE_UP = 120;
 
 export const clamp = (value: number, low: number, high: number) =>
   Math.min(high, Math.max(low, value));

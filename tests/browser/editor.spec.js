@@ -1,3 +1,5 @@
+import sharp from 'sharp';
+import { fixture } from '../support/fixtures';
 import { compare, readPng } from '../support/lab';
 import { expect, test } from './support/app';
 import { hundredFaces, portrait, threeFaces } from './support/photos';
@@ -78,6 +80,30 @@ test('a fast drag never blanks the picture, and ends on the pixels that are save
   expect(largestDifference(after, before)).toBeGreaterThan(10);
   expect(largestDifference(after, samePlace(saved, original, before))).toBeLessThanOrEqual(2);
 });
+
+for (const [kind, convert] of [
+  ['a Display P3', image => image.withIccProfile('p3')],
+  ['a grey', image => image.toColourspace('b-w')],
+]) {
+  test(`${kind} photo is shown as the browser shows its saved file`, async ({ app, page }) => {
+    const buffer = await convert(sharp(fixture('collins.png')))
+      .png()
+      .toBuffer();
+    await app.edit({ name: 'photo.png', mimeType: 'image/png', buffer });
+    const preview = readPng(await app.shown('sharpened'));
+    const managed = await page.evaluate(
+      async bytes => {
+        const bitmap = await createImageBitmap(new Blob([Uint8Array.fromBase64(bytes)]));
+        const canvas = Object.assign(document.createElement('canvas'), { width: 512, height: 512 });
+        canvas.getContext('2d').drawImage(bitmap, 0, 0);
+        return canvas.toDataURL().split(',')[1];
+      },
+      (await app.save()).toString('base64'),
+    );
+    const saved = readPng(Buffer.from(managed, 'base64'));
+    expect(largestDifference(preview, saved)).toBeLessThanOrEqual(2);
+  });
+}
 
 test('a face is chosen by its box or its thumbnail, and the whole photo is a tap away', async ({
   app,

@@ -5,7 +5,7 @@ import type { StartHost } from './browserWorker';
 const previews = new Map<string, ImageBitmap>();
 let previewCount = 0;
 
-/** What a preview's URI stands for. Going through a PNG took three times as long as drawing it. */
+/** What a preview's URI stands for. Loading a PNG would take longer than drawing it does. */
 export const bitmapAt = (uri: string) => previews.get(uri);
 
 /** In a browser, a photo's URI is a blob URL. Everything is loaded once this resolves. */

@@ -3,11 +3,10 @@ import { chunkParts, PNG_END } from '../png/chunks';
 import type { WasmCore } from './wasmCore';
 
 export function previewBitmap(core: WasmCore, photo: Handle, { drawing, size }: PngRequest) {
-  const image = new ImageData(size.width, size.height);
+  const toImage = () =>
+    new ImageData(new Uint8ClampedArray(core.screenPixels(photo, size)), size.width);
   // A preview is one band.
-  for (const _ of core.bands(photo, drawing)) {
-    image.data.set(core.screenPixels(photo, size));
-  }
+  const [image] = Array.from(core.bands(photo, drawing), toImage);
   return createImageBitmap(image);
 }
 
