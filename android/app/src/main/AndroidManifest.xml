@@ -10,6 +10,7 @@
     <!-- netinfo declares it for Wi-Fi details, which the app never reads. -->
     <uses-permission android:name="android.permission.ACCESS_WIFI_STATE" tools:node="remove" />
 
+    <!-- The text is English only, and a mirrored layout would put the face boxes on the wrong side. -->
     <application
       android:name=".MainApplication"
       android:label="@string/app_name"
@@ -17,7 +18,8 @@
       android:allowBackup="false"
       android:theme="@style/AppTheme"
       android:usesCleartextTraffic="${usesCleartextTraffic}"
-      android:supportsRtl="true">
+      android:supportsRtl="false"
+      tools:replace="android:supportsRtl">
       <activity
         android:name=".MainActivity"
         android:theme="@style/LaunchTheme"
