@@ -2,7 +2,8 @@
 import type { Box, Region, Size, View } from 'likeness-engine';
 
 const WHOLE_PHOTO_EDGE = 1200;
-const CLOSE_UP_EDGE = 1000;
+/** Bounds the cost of a move of the dial. A larger face's sharpening is wide enough to show. */
+const CLOSE_UP_EDGE = 640;
 const THUMBNAIL_EDGE = 160;
 const CLOSE_UP_CONTEXT = 1.6;
 const THUMBNAIL_CONTEXT = 1.3;
@@ -41,10 +42,9 @@ const grown = (box: Box, photo: Size, factor: number, smallest = 0): Size => ({
 export const wholeView = ({ width, height }: Size) =>
   viewOf({ left: 0, top: 0, width, height }, WHOLE_PHOTO_EDGE);
 
-export function closeUpView(box: Box, photo: Size, stage: Size, pixelRatio: number) {
+export function closeUpView(box: Box, photo: Size, stage: Size) {
   const least = grown(box, photo, CLOSE_UP_CONTEXT, SMALLEST_CLOSE_UP);
-  const screenEdge = Math.max(stage.width, stage.height) * pixelRatio;
-  return viewOf(around(box, photo, least, stage), Math.min(CLOSE_UP_EDGE, screenEdge));
+  return viewOf(around(box, photo, least, stage), CLOSE_UP_EDGE);
 }
 
 export function thumbnailView(box: Box, photo: Size) {

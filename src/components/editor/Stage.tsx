@@ -1,6 +1,6 @@
 import type { Size } from 'likeness-engine';
 import React, { useMemo, useState } from 'react';
-import { PixelRatio, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { text } from '../../config/text';
 import { palette, radius, space } from '../../config/theme';
 import { useSize } from '../../hooks/useSize';
@@ -27,10 +27,7 @@ const Stage: React.FC<Props> = ({ editing, selectedIndex, isCloseUp, showing, on
   const [split, setSplit] = useState(50);
   const boxes = useMemo(() => originalFaces.map(({ box }) => box), [originalFaces]);
   const wanted = useMemo(() => {
-    const view =
-      stage && isCloseUp
-        ? closeUpView(selectedBox, photo, stage, PixelRatio.get())
-        : wholeView(photo);
+    const view = stage && isCloseUp ? closeUpView(selectedBox, photo, stage) : wholeView(photo);
     return { key: JSON.stringify([view, isCloseUp]), view, isCloseUp };
   }, [photo, selectedBox, isCloseUp, stage]);
   const [shown, setShown] = useState<typeof wanted>();
