@@ -14,7 +14,7 @@ import { useOpenPhoto } from '../hooks/useOpenPhoto';
 import { useServices } from '../hooks/useServices';
 import { useSize } from '../hooks/useSize';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
-import { selectIsPro, selectSavesLeft } from '../store/selectors';
+import { selectFacesOf, selectIsPro, selectSavesLeft } from '../store/selectors';
 import { savePhoto } from '../store/thunks/save';
 import type { ScreenProps } from '../types/navigation';
 import { describeProblem, type Problem } from '../utils/describeProblem';
@@ -24,7 +24,7 @@ const SaveScreen: React.FC<ScreenProps<'Save'>> = ({ navigation, route: { params
   const dispatch = useAppDispatch();
   const { library } = useServices();
   const photo = useOpenPhoto()[0]!;
-  const { faces } = useAppSelector(state => state.projects[params.projectId]);
+  const faces = useAppSelector(selectFacesOf(params.projectId));
   const isSaving = useAppSelector(state => state.saves.isSaving);
   const isPro = useAppSelector(selectIsPro);
   const savesLeft = useAppSelector(selectSavesLeft);

@@ -13,7 +13,7 @@ const SMALLEST_CLOSE_UP = 120;
 export const clamp = (value: number, low: number, high: number) =>
   Math.min(high, Math.max(low, value));
 
-function viewOf(region: Region, longEdge: number): View {
+export function viewOf(region: Region, longEdge: number): View {
   const scale = Math.min(1, longEdge / Math.max(region.width, region.height));
   const reduce = (length: number) => Math.max(1, Math.round(length * scale));
   return { region, size: { width: reduce(region.width), height: reduce(region.height) } };
